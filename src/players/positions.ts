@@ -1,6 +1,4 @@
-export const POSITIONS = ["setter", "opposite", "outside", "middle", "libero"] as const;
-
-export type Position = (typeof POSITIONS)[number];
+import type { Position } from "@/lib/domain";
 
 export const POSITION_LABELS: Record<Position, string> = {
   setter: "Setter",

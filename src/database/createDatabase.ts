@@ -1,0 +1,52 @@
+import noop from "lodash/noop";
+
+import type { Database, Sql, SqliteConnection, SqlValue } from "@/services";
+
+import { migrateDatabase } from "./migrateDatabase";
+import { runTransaction } from "./runTransaction";
+
+type Dependencies = { openConnection(): Promise<SqliteConnection>; createId(): string };
+
+function createSql(connection: SqliteConnection, createId: () => string): Sql {
+  return {
+    createId,
+    getAll: (statement, parameters = []) => connection.getAllAsync(statement, parameters),
+    async getFirst<Row>(statement: string, parameters: SqlValue[] = []) {
+      const [row] = await connection.getAllAsync<Row>(statement, parameters);
+      return row ?? null;
+    },
+    async run(statement, parameters = []) {
+      await connection.runAsync(statement, parameters);
+    },
+  };
+}
+
+/** Opens and migrates the database on first use. After a failure, the next operation tries again. */
+export function createDatabase({ openConnection, createId }: Dependencies): Database {
+  let connection: SqliteConnection | null = null;
+  let isMigrated = false;
+  let queueTail: Promise<void> = Promise.resolve();
+
+  async function getConnection(): Promise<SqliteConnection> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      await migrateDatabase(connection);
+      // secure_delete overwrites deleted rows, so a deleted name does not remain in the file.
+      await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  function enqueueOperation<Result>(operation: (connection: SqliteConnection) => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(getConnection).then(operation);
+    queueTail = result.then(noop, noop);
+    return result;
+  }
+
+  return {
+    read: (callback) => enqueueOperation((current) => callback(createSql(current, createId))),
+    write: (callback) =>
+      enqueueOperation((current) => runTransaction(current, () => callback(createSql(current, createId)))),
+  };
+}

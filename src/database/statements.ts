@@ -1,0 +1,53 @@
+import chunk from "lodash/chunk";
+
+import type { Sql, SqlValue } from "@/services";
+
+import { getColumnNames, type Row, type TableName } from "./rowSchemas";
+
+// Table and column names below come from ROW_SCHEMAS and its types; all values are bound.
+
+const ROWS_PER_INSERT = 2000;
+
+/** Binds rows as JSON, so that one call into native code inserts a whole batch. */
+export async function insertRows<Name extends TableName>(
+  sql: Sql,
+  tableName: Name,
+  rows: readonly Row<Name>[],
+): Promise<void> {
+  const columnNames = getColumnNames(tableName);
+  const values = columnNames.map((columnName) => `value ->> '$.${columnName}'`);
+  const statement = `INSERT INTO ${tableName} (${columnNames.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  for (const batch of chunk(rows, ROWS_PER_INSERT)) await sql.run(statement, [JSON.stringify(batch, columnNames)]);
+}
+
+export async function updateRow<Name extends TableName>(
+  sql: Sql,
+  tableName: Name,
+  id: SqlValue,
+  values: Partial<Row<Name>>,
+): Promise<void> {
+  const entries = Object.entries(values) as [string, SqlValue][];
+  const assignments = entries.map(([columnName]) => `${columnName} = ?`);
+  await sql.run(`UPDATE ${tableName} SET ${assignments.join()} WHERE id = ?`, [
+    ...entries.map(([, value]) => value),
+    id,
+  ]);
+}
+
+export async function deleteRow(sql: Sql, tableName: TableName, id: string): Promise<void> {
+  await sql.run(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
+}
+
+/** For a statement that always yields a row, such as an aggregate. */
+export async function getRequiredRow<Result>(sql: Sql, statement: string, parameters?: SqlValue[]): Promise<Result> {
+  const row = await sql.getFirst<Result>(statement, parameters);
+  if (!row) throw new Error("The statement returned no row");
+  return row;
+}
+
+/** Matches a column against a JSON array bound as one parameter: `WHERE id ${IN_JSON_ARRAY}`. */
+export const IN_JSON_ARRAY = "IN (SELECT value FROM json_each(?))";
+
+export type Page = { limit: number; offset: number };
+
+export const PAGE_SIZE = 20;
