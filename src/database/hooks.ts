@@ -8,6 +8,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useServices, type Sql } from "@/services";
 
@@ -17,9 +18,9 @@ export type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: fa
 
 export type Write<Arguments extends unknown[], Value = void> = (...args: Arguments) => Promise<WriteResult<Value>>;
 
-export function useDatabaseQuery<Data>(queryKey: QueryKey, read: (sql: Sql) => Promise<Data>): UseQueryResult<Data> {
+export function useDatabaseQuery<Data>(queryKey: QueryKey, read: (sql: Sql) => Promise<Data>, options?: { gcTime: number }): UseQueryResult<Data> {
   const { database } = useServices();
-  return useQuery({ queryKey, queryFn: () => database.read(read) });
+  return useQuery({ queryKey, queryFn: () => database.read(read), ...options });
 }
 
 export function usePagedQuery<Item>(
@@ -37,9 +38,28 @@ export function usePagedQuery<Item>(
 }
 
 /** Refetches mounted queries and drops the others, so that no screen opens on outdated data. */
-export function refreshQueries(queryClient: QueryClient): Promise<void> {
+function refreshQueries(queryClient: QueryClient): Promise<void> {
   queryClient.removeQueries({ type: "inactive" });
   return queryClient.invalidateQueries();
+}
+
+/** For screens whose frequent writes update only their own state: the other screens catch up when it closes. */
+export function useRefreshOnUnmount(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => () => void refreshQueries(queryClient), [queryClient]);
+}
+
+/** Returns a function that reads on demand. On failure it shows `errorMessage` and resolves with null. */
+export function useDatabaseRead<Arguments extends unknown[], Value>(
+  read: (sql: Sql, ...args: Arguments) => Promise<Value>,
+  errorMessage: string,
+): (...args: Arguments) => Promise<Value | null> {
+  const { database } = useServices();
+  const { mutateAsync } = useMutation({
+    mutationFn: (args: Arguments) => database.read((sql) => read(sql, ...args)),
+    meta: { errorMessage },
+  });
+  return (...args) => mutateAsync(args).catch(() => null);
 }
 
 /**

@@ -1,4 +1,4 @@
 export { createDatabase } from "./createDatabase";
 export { createQueryClient } from "./createQueryClient";
-export { refreshQueries, useDatabaseQuery, useDatabaseWrite, usePagedQuery, type Write } from "./hooks";
+export { useDatabaseQuery, useDatabaseRead, useDatabaseWrite, usePagedQuery, useRefreshOnUnmount, type Write } from "./hooks";
 export { NewerSchemaError } from "./migrateDatabase";

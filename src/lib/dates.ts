@@ -36,6 +36,11 @@ export function formatWeekdayDate(date: CalendarDate): string {
   return `${dayjs(date).format("ddd")} ${formatShortDate(date)}`;
 }
 
+/** "19:30". */
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format("HH:mm");
+}
+
 /** "12 January 2027". */
 export function formatLongDate(dateOrTimestamp: string): string {
   return dayjs(dateOrTimestamp).format("D MMMM YYYY");

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radii, useTheme } from "@/theme";
 
@@ -18,9 +18,10 @@ type ChipProps = {
   onPress: PressHandler;
   icon?: IconName;
   teamHex?: string;
+  style?: StyleProp<ViewStyle>;
 };
 
-export function Chip({ label, accessibilityLabel, role, isSelected, onPress, icon, teamHex }: ChipProps): ReactElement {
+export function Chip({ label, accessibilityLabel, role, isSelected, onPress, icon, teamHex, style }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const contentColor = isSelected ? "onPrimary" : "text";
   const colorStyle = isSelected
@@ -32,7 +33,7 @@ export function Chip({ label, accessibilityLabel, role, isSelected, onPress, ico
       label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, colorStyle]}
+      style={[styles.chip, colorStyle, style]}
     >
       {teamHex && (
         <View style={[styles.dotRing, { backgroundColor: colors.surface }]}>

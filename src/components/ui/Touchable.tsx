@@ -1,7 +1,9 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
 import { sizes } from "@/theme";
+
+import { useSingleFlight } from "./useSingleFlight";
 
 /** While a returned promise is pending, further presses are ignored, so a double tap acts once. */
 export type PressHandler = () => unknown;
@@ -14,17 +16,7 @@ type Props = Omit<PressableProps, "onPress" | "style" | "children"> & {
 };
 
 export function Touchable({ label, onPress, style, role = "button", disabled, ...props }: Props): ReactElement {
-  const isPending = useRef(false);
-
-  function handlePress(): void {
-    if (isPending.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isPending.current = true;
-    void result.finally(() => {
-      isPending.current = false;
-    });
-  }
+  const handlePress = useSingleFlight(onPress);
 
   return (
     <Pressable

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { FadeIn, useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { radii, spacing, useTheme, type ColorToken } from "@/theme";
@@ -49,15 +49,24 @@ type ListRowProps = RowTextProps & {
   /** Defaults to a chevron. */
   trailing?: ReactNode;
   isExpanded?: boolean;
+  style?: StyleProp<ViewStyle>;
 };
 
-export function ListRow({ onPress, leading, trailing, isExpanded, ...text }: ListRowProps): ReactElement {
+export function ListRow({ onPress, leading, trailing, isExpanded, style, ...text }: ListRowProps): ReactElement {
   return (
-    <Touchable label={getRowLabel(text)} aria-expanded={isExpanded} onPress={onPress} style={rowStyles.row}>
+    <Touchable label={getRowLabel(text)} aria-expanded={isExpanded} onPress={onPress} style={[rowStyles.row, style]}>
       {leading}
       <RowText {...text} />
       {trailing === undefined ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : trailing}
     </Touchable>
+  );
+}
+
+export function LinkCard({ icon, ...props }: RowTextProps & { icon: IconName; onPress: PressHandler }): ReactElement {
+  return (
+    <Card style={layoutStyles.grow}>
+      <ListRow {...props} leading={<IconTile icon={icon} size={48} />} style={styles.linkRow} />
+    </Card>
   );
 }
 
@@ -151,6 +160,7 @@ export const rowStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  linkRow: { flexGrow: 1, paddingVertical: spacing.card },
   checkMark: {
     width: 24,
     height: 24,

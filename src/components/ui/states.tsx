@@ -9,7 +9,7 @@ import { Button } from "./Button";
 import { DetailScreen } from "./DetailScreen";
 import type { IconName } from "./Icon";
 import { Card } from "./layout";
-import { IconTile, type Tone } from "./marks";
+import { IconTile, Notice, type Tone } from "./marks";
 import { ScrollContent } from "./ScrollContent";
 import { Text } from "./Text";
 
@@ -46,7 +46,7 @@ export function EmptyState({ title, message, icon, tone, illustration, children 
   );
 }
 
-export function LoadingState(): ReactElement {
+function LoadingState(): ReactElement {
   const { colors } = useTheme();
   return (
     <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.loading}>
@@ -72,6 +72,17 @@ export function QueryFallback({ query, subject }: QueryFallbackProps): ReactElem
         <Button label="Retry" icon="refresh" onPress={() => query.refetch()} />
       </EmptyState>
     </ScrollContent>
+  );
+}
+
+/** Like `QueryFallback`, inside a card. */
+export function InlineFallback({ query, subject }: QueryFallbackProps): ReactElement {
+  if (!query.isError) return <LoadingState />;
+  return (
+    <>
+      <Notice icon="alert-circle" tone="error" text={`Couldn’t load ${subject}.`} />
+      <Button label="Retry" icon="refresh" variant="outlined" size="compact" onPress={() => query.refetch()} />
+    </>
   );
 }
 

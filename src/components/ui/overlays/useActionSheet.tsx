@@ -3,21 +3,27 @@ import { View } from "react-native";
 
 import { spacing } from "@/theme";
 
-import type { Action } from "../IconButton";
+import type { IconName } from "../Icon";
 import { IconTile } from "../marks";
 import { ListRow } from "../rows";
 import { useOverlay } from "./OverlayProvider";
 import { Sheet } from "./Sheet";
 
-type SheetAction = Action & { caption?: string; isDestructive?: boolean };
+type SheetAction<Result> = {
+  icon: IconName;
+  label: string;
+  caption?: string;
+  isDestructive?: boolean;
+  onPress(): Result | Promise<Result>;
+};
 
-type ActionSheet = { title: string; subtitle?: string; actions: (SheetAction | false)[] };
+type ActionSheet<Result> = { title: string; subtitle?: string; actions: (SheetAction<Result> | false)[] };
 
-/** Returns a function that shows a menu and resolves once the chosen action has finished. */
-export function useActionSheet(): (sheet: ActionSheet) => Promise<void> {
+/** Returns a function that shows a menu and resolves with the chosen action's result, or undefined if dismissed. */
+export function useActionSheet(): <Result = void>(sheet: ActionSheet<Result>) => Promise<Result | undefined> {
   const showOverlay = useOverlay();
-  return async ({ title, subtitle, actions }) => {
-    const chosenAction = await showOverlay<SheetAction>((close) => (
+  return async <Result,>({ title, subtitle, actions }: ActionSheet<Result>) => {
+    const chosenAction = await showOverlay<SheetAction<Result>>((close) => (
       <Sheet title={title} subtitle={subtitle} onClose={() => close()}>
         <View style={{ marginHorizontal: -spacing.card }}>
           {compact(actions).map((action, index) => (
@@ -34,6 +40,6 @@ export function useActionSheet(): (sheet: ActionSheet) => Promise<void> {
         </View>
       </Sheet>
     ));
-    await chosenAction?.onPress();
+    return chosenAction?.onPress();
   };
 }

@@ -1,0 +1,40 @@
+import difference from "lodash/difference";
+import intersection from "lodash/intersection";
+import type { ReactElement } from "react";
+
+import { Button, Row, useToast } from "@/components/ui";
+
+import { usePreviousPresence } from "../hooks";
+import type { PresenceChange, SessionKey } from "../types";
+
+type Props = {
+  sessionKey: SessionKey;
+  rosterIds: string[];
+  presentIds: string[];
+  onChange(change: PresenceChange): void;
+  onPasteList(): void;
+};
+
+export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, onPasteList }: Props): ReactElement {
+  const previousIds = intersection(usePreviousPresence(sessionKey).data?.presentIds, rosterIds);
+  const showToast = useToast();
+
+  function replaceTicks(nextIds: string[], message: string): void {
+    const addedIds = difference(nextIds, presentIds);
+    const removedIds = difference(presentIds, nextIds);
+    if (addedIds.length + removedIds.length === 0) return;
+    onChange({ addedIds, removedIds });
+    if (presentIds.length > 0) showToast(message, { onUndo: () => onChange({ addedIds: removedIds, removedIds: addedIds }) });
+  }
+
+  return (
+    <Row gap={6} isWrapping>
+      <Button label="Paste list" variant="tonal" size="pill" onPress={onPasteList} />
+      {previousIds.length > 0 && (
+        <Button label="Same as last time" variant="tonal" size="pill" onPress={() => replaceTicks(previousIds, "Same as last time")} />
+      )}
+      <Button label="All" variant="tonal" size="pill" onPress={() => replaceTicks(rosterIds, "Everyone ticked")} />
+      <Button label="None" variant="tonal" size="pill" onPress={() => replaceTicks([], "Ticks cleared")} />
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export { GroupScreen } from "./components/GroupScreen";
+export { GroupsScreen } from "./components/GroupsScreen";
+export { useGroups } from "./hooks";

@@ -1,0 +1,10 @@
+export { NewPlayerSheet } from "./components/NewPlayerSheet";
+export { PasteListScreen } from "./components/PasteListScreen";
+export { PlayerFormScreen } from "./components/PlayerFormScreen";
+export { PlayerPickerSheet } from "./components/PlayerPickerSheet";
+export { EmptyRoster, NoSearchResults, PlayerSearchBar } from "./components/PlayerSearchBar";
+export { PlayersTab } from "./components/PlayersTab";
+export { PositionTag } from "./components/PositionTag";
+export { useCreatePlayers, useRoster } from "./hooks";
+export { POSITION_CODES, POSITION_LABELS } from "./positions";
+export type { Player, PlayerInput } from "./types";

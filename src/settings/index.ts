@@ -1,0 +1,2 @@
+export { SettingsScreen } from "./components/SettingsScreen";
+export { useSettings, useUpdateSettings } from "./hooks";
