@@ -29,7 +29,12 @@ module.exports = defineConfig([
     rules: {
       "import/order": [
         "error",
-        { pathGroups: [{ pattern: "@/**", group: "internal" }], "newlines-between": "always", groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]], alphabetize: { order: "asc" } },
+        {
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
+          alphabetize: { order: "asc" },
+        },
       ],
     },
   },

@@ -1,4 +1,10 @@
-import { useMutation, useQueryClient, type QueryKey, type UseInfiniteQueryResult, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import difference from "lodash/difference";
 import union from "lodash/union";
 
@@ -54,7 +60,8 @@ export function useChangePresence(): (key: SessionKey, change: PresenceChange) =
 
   const { mutate } = useMutation({
     mutationKey,
-    mutationFn: ([key, change]: [SessionKey, PresenceChange]) => database.write((sql) => changePresence(sql, key, change)),
+    mutationFn: ([key, change]: [SessionKey, PresenceChange]) =>
+      database.write((sql) => changePresence(sql, key, change)),
     onSettled: (_result, _error, [key]) => {
       if (queryClient.isMutating({ mutationKey }) > 1) return;
       void queryClient.invalidateQueries({ queryKey: getPresenceKey(key) });

@@ -20,7 +20,11 @@ function parsePresence(playerIdsJson = "[]"): Presence {
 }
 
 export async function findSessionId(sql: Sql, { owner, date }: SessionKey): Promise<string | null> {
-  const row = await sql.getFirst<{ id: string }>(`SELECT id FROM ${OWNED_SESSIONS} AND date = ?`, [owner.type, owner.id, date]);
+  const row = await sql.getFirst<{ id: string }>(`SELECT id FROM ${OWNED_SESSIONS} AND date = ?`, [
+    owner.type,
+    owner.id,
+    date,
+  ]);
   return row?.id ?? null;
 }
 
@@ -47,7 +51,11 @@ async function createSession(sql: Sql, { owner, date }: SessionKey): Promise<str
 }
 
 /** Creates the session when needed, and deletes it when nobody remains. */
-export async function changePresence(sql: Sql, key: SessionKey, { addedIds = [], removedIds = [] }: PresenceChange): Promise<void> {
+export async function changePresence(
+  sql: Sql,
+  key: SessionKey,
+  { addedIds = [], removedIds = [] }: PresenceChange,
+): Promise<void> {
   const sessionId = (await findSessionId(sql, key)) ?? (await createSession(sql, key));
   await sql.run(`DELETE FROM attendanceEntries WHERE sessionId = ? AND playerId ${IN_JSON_ARRAY}`, [
     sessionId,
@@ -64,7 +72,12 @@ export async function changePresence(sql: Sql, key: SessionKey, { addedIds = [],
 }
 
 /** Adds `newPlayers` to the group and checks them in together with `playerIds`. Returns the new ids. */
-export async function checkInPlayers(sql: Sql, key: SessionKey, groupId: string, selection: SignUpSelection): Promise<string[]> {
+export async function checkInPlayers(
+  sql: Sql,
+  key: SessionKey,
+  groupId: string,
+  selection: SignUpSelection,
+): Promise<string[]> {
   const newIds = await createPlayers(sql, groupId, selection.newPlayers);
   await changePresence(sql, key, { addedIds: [...selection.playerIds, ...newIds] });
   return newIds;
@@ -105,6 +118,9 @@ export function deleteOwnedSessions(sql: Sql, owner: SessionOwner): Promise<void
 }
 
 export async function countOwnedSessions(sql: Sql, owner: SessionOwner): Promise<number> {
-  const row = await sql.getFirst<{ sessionCount: number }>(`SELECT count(*) AS sessionCount FROM ${OWNED_SESSIONS}`, [owner.type, owner.id]);
+  const row = await sql.getFirst<{ sessionCount: number }>(`SELECT count(*) AS sessionCount FROM ${OWNED_SESSIONS}`, [
+    owner.type,
+    owner.id,
+  ]);
   return row?.sessionCount ?? 0;
 }

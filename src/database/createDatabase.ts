@@ -5,6 +5,9 @@ import type { Database, Sql, SqliteConnection, SqlValue } from "@/services";
 import { migrateDatabase } from "./migrateDatabase";
 import { runTransaction } from "./runTransaction";
 
+/** secure_delete overwrites deleted rows, so a deleted name does not remain in the file. */
+export const CONNECTION_PRAGMAS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON";
+
 type Dependencies = { openConnection(): Promise<SqliteConnection>; createId(): string };
 
 function createSql(connection: SqliteConnection, createId: () => string): Sql {
@@ -31,8 +34,7 @@ export function createDatabase({ openConnection, createId }: Dependencies): Data
     connection ??= await openConnection();
     if (!isMigrated) {
       await migrateDatabase(connection);
-      // secure_delete overwrites deleted rows, so a deleted name does not remain in the file.
-      await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+      await connection.execAsync(CONNECTION_PRAGMAS);
       isMigrated = true;
     }
     return connection;

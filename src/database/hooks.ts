@@ -18,7 +18,11 @@ export type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: fa
 
 export type Write<Arguments extends unknown[], Value = void> = (...args: Arguments) => Promise<WriteResult<Value>>;
 
-export function useDatabaseQuery<Data>(queryKey: QueryKey, read: (sql: Sql) => Promise<Data>, options?: { gcTime: number }): UseQueryResult<Data> {
+export function useDatabaseQuery<Data>(
+  queryKey: QueryKey,
+  read: (sql: Sql) => Promise<Data>,
+  options?: { gcTime: number },
+): UseQueryResult<Data> {
   const { database } = useServices();
   return useQuery({ queryKey, queryFn: () => database.read(read), ...options });
 }

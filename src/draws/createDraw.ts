@@ -36,7 +36,10 @@ export function createDraw(request: DrawRequest, roster: readonly Player[], hist
     color: teamColors[teamIndex]!,
     players: team.players.map(({ playerId, courtSlot }) => ({ ...playersById.get(playerId)!, courtSlot })),
   }));
-  const reserves = output.reserveIds.map((id) => ({ ...playersById.get(id)!, isSittingOut: sittingOutIds.includes(id) }));
+  const reserves = output.reserveIds.map((id) => ({
+    ...playersById.get(id)!,
+    isSittingOut: sittingOutIds.includes(id),
+  }));
   return { groupId, date, perTeam, options, seed, teams, reserves };
 }
 
@@ -55,6 +58,10 @@ export function createRedrawRequest(draw: Draw, seed: number): DrawRequest {
 }
 
 export function isSameLineup(first: Lineup, second: Lineup): boolean {
-  const getKey = (lineup: Lineup): string => lineup.map((team) => [...team].sort().join()).sort().join("|");
+  const getKey = (lineup: Lineup): string =>
+    lineup
+      .map((team) => [...team].sort().join())
+      .sort()
+      .join("|");
   return getKey(first) === getKey(second);
 }

@@ -25,7 +25,11 @@ export function countMissingPlayers(availableCount: number, teamCount: number): 
 }
 
 /** "2 teams of 6 and 2 reserves", or "Need 2 more players". `availableCount` excludes `sittingOutCount`. */
-export function describeTeams(availableCount: number, { teamCount, perTeam }: DrawSettings, sittingOutCount = 0): string {
+export function describeTeams(
+  availableCount: number,
+  { teamCount, perTeam }: DrawSettings,
+  sittingOutCount = 0,
+): string {
   const missingCount = countMissingPlayers(availableCount, teamCount);
   if (missingCount > 0) return `Need ${formatCount(missingCount, "more player")}`;
 

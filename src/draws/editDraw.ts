@@ -13,10 +13,17 @@ export function findTeamIndex(draw: Draw, playerId: string): number {
 function reassignSlots(team: Team): Team {
   const players = sortBy(team.players, (player) => player.courtSlot === null);
   const assignments = assignCourtSlots(players);
-  return { ...team, players: players.map((player, index) => ({ ...player, courtSlot: assignments[index]!.courtSlot })) };
+  return {
+    ...team,
+    players: players.map((player, index) => ({ ...player, courtSlot: assignments[index]!.courtSlot })),
+  };
 }
 
-function updateParticipants(draw: Draw, update: (players: Participant[]) => Participant[], changedTeamIndexes: number[]): Draw {
+function updateParticipants(
+  draw: Draw,
+  update: (players: Participant[]) => Participant[],
+  changedTeamIndexes: number[],
+): Draw {
   const teams = draw.teams.map((team, teamIndex) => {
     const updatedTeam = { ...team, players: update(team.players) };
     return changedTeamIndexes.includes(teamIndex) ? reassignSlots(updatedTeam) : updatedTeam;

@@ -28,7 +28,11 @@ export function getFairnessFigures(draw: Draw): FairnessFigure[] {
   const liberoCounts = getTotals((player) => player.position === "libero");
   return [
     { label: `Skill gap ${skillGap}`, isEven: skillGap <= ACCEPTED_SKILL_SPREAD },
-    ...createCountFigures("Women", getTotals((player) => player.isWoman), "Women even"),
+    ...createCountFigures(
+      "Women",
+      getTotals((player) => player.isWoman),
+      "Women even",
+    ),
     ...createCountFigures("Setters", setterCounts, setterCounts[0] === 1 ? "A setter each" : "Setters even"),
     ...createCountFigures("Liberos", liberoCounts, "Liberos even").filter((figure) => !figure.isEven),
   ];
@@ -49,14 +53,20 @@ function describeDiagnosis(draw: Draw, pairRules: PairRule[]): string[] {
     case "roster":
       return ["No closer split was found for these players."];
     case "pairRules":
-      return [`Keeping ${diagnosis.costlyRules.map((rule) => describeRule(draw, rule)).join("; ")} makes the teams less even.`];
+      return [
+        `Keeping ${diagnosis.costlyRules.map((rule) => describeRule(draw, rule)).join("; ")} makes the teams less even.`,
+      ];
   }
 }
 
 /** What the organizer should know beyond the figures: uneven sizes, broken rules, and why teams are uneven. */
 export function getFairnessNotes(draw: Draw, pairRules: PairRule[]): string[] {
   const sizes = draw.teams.map((team) => team.players.length);
-  const brokenRules = findBrokenRules(getTeamPlayers(draw), draw.reserves.map((player) => player.id), pairRules);
+  const brokenRules = findBrokenRules(
+    getTeamPlayers(draw),
+    draw.reserves.map((player) => player.id),
+    pairRules,
+  );
   return [
     ...brokenRules.map((rule) => `Rule not met: ${describeRule(draw, rule)}.`),
     ...(getSpread(sizes) > 1
@@ -70,5 +80,3 @@ export function describePreviousReserves(draw: Draw, previousReserveIds: readonl
   const players = getParticipants(draw).filter((player) => previousReserveIds.includes(player.id));
   return players.length === 0 ? null : `Sat out last time: ${formatNames(players)}`;
 }
-
-

@@ -5,7 +5,9 @@ import type { Draw } from "./types";
 
 /** Alphabetical, so that the order says nothing about ratings. */
 export function formatNames(players: readonly { name: string }[]): string {
-  return sortByName(players).map((player) => player.name).join(", ");
+  return sortByName(players)
+    .map((player) => player.name)
+    .join(", ");
 }
 
 /** The lineup as a chat message: names only. */

@@ -7,7 +7,15 @@ import { getRoster } from "@/players/repository";
 import type { Roster } from "@/players/types";
 
 import { DEFAULT_DRAW_SETTINGS, describeTeams } from "./drawSettings";
-import { deleteDraw, getDraw, getDrawSettings, listDraws, listRecentDraws, saveDraw, saveDrawSettings } from "./repository";
+import {
+  deleteDraw,
+  getDraw,
+  getDrawSettings,
+  listDraws,
+  listRecentDraws,
+  saveDraw,
+  saveDrawSettings,
+} from "./repository";
 import type { Draw, DrawSettings, DrawSummary, StoredRecentDraw } from "./types";
 
 /** Everything that setting up and making a draw reads. */

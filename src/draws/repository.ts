@@ -10,11 +10,23 @@ import type { Sql } from "@/services";
 import { DEFAULT_DRAW_SETTINGS } from "./drawSettings";
 import type { DrawOptions } from "./engine";
 import { getAverageSkill } from "./fairness";
-import { RECENT_DRAW_COUNT, type Draw, type DrawSettings, type DrawSummary, type Participant, type StoredRecentDraw } from "./types";
+import {
+  RECENT_DRAW_COUNT,
+  type Draw,
+  type DrawSettings,
+  type DrawSummary,
+  type Participant,
+  type StoredRecentDraw,
+} from "./types";
 
 type OptionColumns = Pick<Row<"draws">, "balanceSkill" | "balanceWomen" | "balancePosition">;
 type ParticipantColumns = Omit<Row<"drawReserves">, "drawId" | "isSittingOut">;
-type ParticipantRow = ParticipantColumns & { teamId: string | null; courtSlot: number | null; isSittingOut: 0 | 1; name: string | null };
+type ParticipantRow = ParticipantColumns & {
+  teamId: string | null;
+  courtSlot: number | null;
+  isSittingOut: 0 | 1;
+  name: string | null;
+};
 
 const NEWEST_FIRST = "ORDER BY date DESC, createdAt DESC, id DESC";
 
@@ -33,13 +45,20 @@ function toParticipantColumns({ id, isRemoved, skill, position, isWoman }: Parti
 export async function getDrawSettings(sql: Sql, groupId: string): Promise<DrawSettings> {
   const row = await sql.getFirst<Row<"drawSettings">>("SELECT * FROM drawSettings WHERE groupId = ?", [groupId]);
   if (!row) return DEFAULT_DRAW_SETTINGS;
-  return { teamCount: row.teamCount, perTeam: row.perTeam, options: toOptions(row), teamColors: row.teamColors.split(",") };
+  return {
+    teamCount: row.teamCount,
+    perTeam: row.perTeam,
+    options: toOptions(row),
+    teamColors: row.teamColors.split(","),
+  };
 }
 
 export async function saveDrawSettings(sql: Sql, groupId: string, settings: DrawSettings): Promise<void> {
   const { teamCount, perTeam, options, teamColors } = settings;
   await sql.run("DELETE FROM drawSettings WHERE groupId = ?", [groupId]);
-  await insertRows(sql, "drawSettings", [{ groupId, teamCount, perTeam, ...toOptionColumns(options), teamColors: teamColors.join() }]);
+  await insertRows(sql, "drawSettings", [
+    { groupId, teamCount, perTeam, ...toOptionColumns(options), teamColors: teamColors.join() },
+  ]);
 }
 
 /** Overwrites the record `existingId`, or creates one when it is null. Returns the record's id. */
@@ -47,7 +66,15 @@ export async function saveDraw(sql: Sql, draw: Draw, existingId: string | null):
   const { groupId, date, perTeam, seed, teams, reserves } = draw;
   const drawId = existingId ?? sql.createId();
   const sessionId = await findSessionId(sql, { owner: { type: "group", id: groupId }, date });
-  const columns = { groupId, sessionId, date, teamCount: teams.length, perTeam, seed, ...toOptionColumns(draw.options) };
+  const columns = {
+    groupId,
+    sessionId,
+    date,
+    teamCount: teams.length,
+    perTeam,
+    seed,
+    ...toOptionColumns(draw.options),
+  };
 
   if (existingId) {
     await updateRow(sql, "draws", drawId, columns);
@@ -66,9 +93,17 @@ export async function saveDraw(sql: Sql, draw: Draw, existingId: string | null):
     avgSkill: round(getAverageSkill(players), 2),
   }));
   const playerRows = teams.flatMap((team, teamIndex) =>
-    team.players.map((player) => ({ teamId: teamRows[teamIndex]!.id, courtSlot: player.courtSlot, ...toParticipantColumns(player) })),
+    team.players.map((player) => ({
+      teamId: teamRows[teamIndex]!.id,
+      courtSlot: player.courtSlot,
+      ...toParticipantColumns(player),
+    })),
   );
-  const reserveRows = reserves.map((player) => ({ drawId, isSittingOut: toFlag(player.isSittingOut), ...toParticipantColumns(player) }));
+  const reserveRows = reserves.map((player) => ({
+    drawId,
+    isSittingOut: toFlag(player.isSittingOut),
+    ...toParticipantColumns(player),
+  }));
   await insertRows(sql, "drawTeams", teamRows);
   await insertRows(sql, "drawTeamPlayers", playerRows);
   await insertRows(sql, "drawReserves", reserveRows);
@@ -78,7 +113,9 @@ export async function saveDraw(sql: Sql, draw: Draw, existingId: string | null):
 export async function getDraw(sql: Sql, drawId: string): Promise<Draw | null> {
   const row = await sql.getFirst<Row<"draws">>("SELECT * FROM draws WHERE id = ?", [drawId]);
   if (!row) return null;
-  const teamRows = await sql.getAll<Row<"drawTeams">>("SELECT * FROM drawTeams WHERE drawId = ? ORDER BY teamIndex", [drawId]);
+  const teamRows = await sql.getAll<Row<"drawTeams">>("SELECT * FROM drawTeams WHERE drawId = ? ORDER BY teamIndex", [
+    drawId,
+  ]);
   const participantRows = await sql.getAll<ParticipantRow>(
     `SELECT participants.*, players.name FROM (
        SELECT teamId, playerId, courtSlot, skill, position, isWoman, 0 AS isSittingOut

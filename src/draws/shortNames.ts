@@ -8,7 +8,12 @@ function getNameForms(name: string): string[] {
   const lastWord = otherWords.at(-1);
   if (lastWord === undefined) return [name];
   const [initial] = lastWord.match(/^\p{L}(?=\p{L})/u) ?? [];
-  return [firstWord, initial ? `${firstWord} ${initial}.` : `${firstWord} ${lastWord}`, `${firstWord} ${lastWord}`, name];
+  return [
+    firstWord,
+    initial ? `${firstWord} ${initial}.` : `${firstWord} ${lastWord}`,
+    `${firstWord} ${lastWord}`,
+    name,
+  ];
 }
 
 function getFormKey(form: string): string {

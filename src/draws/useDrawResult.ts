@@ -56,8 +56,18 @@ export function useDrawResult(source: DrawSource, { players, pairRules, recentDr
       title: "You already saved teams",
       subtitle: "What are these new teams?",
       actions: [
-        { icon: "add", label: "The next round", caption: "Keeps both in the history", onPress: () => storeDraw(draw, null) },
-        { icon: "swap-horizontal", label: "Replace the saved draw", caption: "The earlier teams didn’t play", onPress: () => storeDraw(draw, record.id) },
+        {
+          icon: "add",
+          label: "The next round",
+          caption: "Keeps both in the history",
+          onPress: () => storeDraw(draw, null),
+        },
+        {
+          icon: "swap-horizontal",
+          label: "Replace the saved draw",
+          caption: "The earlier teams didn’t play",
+          onPress: () => storeDraw(draw, record.id),
+        },
       ],
     });
     return isStored === true;

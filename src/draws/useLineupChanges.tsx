@@ -19,7 +19,9 @@ export function useLineupChanges({ draw, criteria, context, applyEdit }: Inputs)
   const showOverlay = useOverlay();
   const showActionSheet = useActionSheet();
   const showToast = useToast();
-  const participantIds = getParticipants(draw).filter((player) => !player.isRemoved).map((player) => player.id);
+  const participantIds = getParticipants(draw)
+    .filter((player) => !player.isRemoved)
+    .map((player) => player.id);
 
   async function admitPlayer(player: Player | PlayerInput): Promise<{ isSaved: boolean }> {
     const isNew = !("id" in player);
@@ -31,10 +33,16 @@ export function useLineupChanges({ draw, criteria, context, applyEdit }: Inputs)
     });
     if (!result.isSaved) return result;
 
-    const arrival = toParticipant({ ...player, id: isNew ? result.value[0]! : player.id, name: normalizeText(player.name) });
+    const arrival = toParticipant({
+      ...player,
+      id: isNew ? result.value[0]! : player.id,
+      name: normalizeText(player.name),
+    });
     const editedDraw = addLateArrival(draw, arrival, criteria);
     applyEdit(editedDraw);
-    showToast(`${arrival.name} joins ${editedDraw.teams[findTeamIndex(editedDraw, arrival.id)]?.name ?? "the reserves"}`);
+    showToast(
+      `${arrival.name} joins ${editedDraw.teams[findTeamIndex(editedDraw, arrival.id)]?.name ?? "the reserves"}`,
+    );
     return result;
   }
 
@@ -50,7 +58,9 @@ export function useLineupChanges({ draw, criteria, context, applyEdit }: Inputs)
       />
     ));
     if (choice === "new") {
-      await showOverlay((close) => <NewPlayerSheet players={context.players} onSave={admitPlayer} onClose={() => close()} />);
+      await showOverlay((close) => (
+        <NewPlayerSheet players={context.players} onSave={admitPlayer} onClose={() => close()} />
+      ));
     } else if (choice) {
       await admitPlayer(choice);
     }
@@ -72,7 +82,12 @@ export function useLineupChanges({ draw, criteria, context, applyEdit }: Inputs)
           caption: reserve === suggestion ? "Keeps the teams fairest" : undefined,
           onPress: () => applyEdit(removeLeaver(draw, leaver.id, reserve.id)),
         })),
-        { icon: "remove", label: "Nobody", caption: `${team.name} plays one short`, onPress: () => applyEdit(removeLeaver(draw, leaver.id)) },
+        {
+          icon: "remove",
+          label: "Nobody",
+          caption: `${team.name} plays one short`,
+          onPress: () => applyEdit(removeLeaver(draw, leaver.id)),
+        },
       ],
     });
   }

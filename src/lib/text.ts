@@ -17,7 +17,9 @@ export function normalizeText(text: string): string {
 
 /** Returns a comparison key for `text` that ignores case, accents and apostrophe style. */
 export function foldText(text: string): string {
-  return deburr(normalizeText(text).normalize("NFD")).toLowerCase().replace(/[‘’´`]/g, "'");
+  return deburr(normalizeText(text).normalize("NFD"))
+    .toLowerCase()
+    .replace(/[‘’´`]/g, "'");
 }
 
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
@@ -36,7 +38,10 @@ export function countCharacters(text: string): number {
 
 export function truncateText(text: string, maxLength: number): string {
   if (countCharacters(text) <= maxLength) return text;
-  return `${[...text].slice(0, maxLength - 1).join("").trimEnd()}…`;
+  return `${[...text]
+    .slice(0, maxLength - 1)
+    .join("")
+    .trimEnd()}…`;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

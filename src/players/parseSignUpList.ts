@@ -45,7 +45,12 @@ function dropFalseNumbers(lines: SignUpLine[]): SignUpLine[] {
     if (line.bareNumber === undefined) return true;
     const continuesWithNextNumber = secondNumbered?.bareNumber === line.bareNumber + 1;
     const isAboveList = line === firstNumbered && line.bareNumber > 1 && !continuesWithNextNumber;
-    return !isAboveList && !LOGISTICS_WORD.test(foldText(line.content.replace(BRACKETED_REMARK, "").split(REMARK_SEPARATOR)[0]!.replace(PAYMENT_SUFFIX, "")));
+    return (
+      !isAboveList &&
+      !LOGISTICS_WORD.test(
+        foldText(line.content.replace(BRACKETED_REMARK, "").split(REMARK_SEPARATOR)[0]!.replace(PAYMENT_SUFFIX, "")),
+      )
+    );
   });
 }
 
@@ -65,7 +70,11 @@ function selectEntryLines(section: Section): SignUpLine[] {
 }
 
 function cleanName(text: string): string {
-  const name = text.replace(/[*_~`"“”@]/g, " ").replace(/\s+/g, " ").trim().replace(PAYMENT_SUFFIX, "");
+  const name = text
+    .replace(/[*_~`"“”@]/g, " ")
+    .replace(/\s+/g, " ")
+    .trim()
+    .replace(PAYMENT_SUFFIX, "");
   const [trimmedName = ""] = name.match(/\p{L}(?:.*[\p{L}\p{M}\p{N}])?\.?/u) ?? [];
   // A period stays only after an initial, as in "Ana S.".
   return / \p{L}\.$/u.test(trimmedName) ? trimmedName : trimmedName.replace(/\.$/, "");

@@ -13,7 +13,8 @@ export type SignUpLine = {
 };
 
 const KEYCAP_NUMBER = /(?:\d\ufe0f?\u20e3|🔟)+/gu;
-const EMOJI = /\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}\ufe0e\ufe0f\u20e3✓✗☐★☆]/gu;
+const EMOJI =
+  /\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}\ufe0e\ufe0f\u20e3✓✗☐★☆]/gu;
 const DANGLING_JOINER = /(^|\s)[\u200c\u200d]+/g;
 /** "[12/01/27, 19:02] Ana: " or "12/01/27 19:02 - Ana: ", as chat apps prefix copied messages. */
 const MESSAGE_PREFIX = /^(?:\[[\d/.:, apmAPM]{9,30}\]|\d{1,2}[/.]\d{1,2}[/.]\d{2,4},? [\d: apmAPM]{4,9}-) [^:]{1,40}: /;

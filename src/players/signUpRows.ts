@@ -54,7 +54,9 @@ function createMatcher(players: readonly Player[]): (words: string[]) => Match {
     const partialMatches = namesakes.filter(
       (namesake) =>
         namesake.words.length === 1 ||
-        words.slice(1).every((word) => namesake.words.slice(1).some((other) => other.startsWith(word) || word.startsWith(other))),
+        words
+          .slice(1)
+          .every((word) => namesake.words.slice(1).some((other) => other.startsWith(word) || word.startsWith(other))),
     );
     const candidates = (exactMatches.length > 0 ? exactMatches : partialMatches).map(({ player }) => player);
     if (candidates.length === 0) return { kind: "new", candidates };
@@ -100,13 +102,17 @@ export function findBlocker(rows: readonly SignUpRow[]): string | null {
   const includedRows = rows.filter((row) => row.isIncluded);
   const ambiguousRow = includedRows.find((row) => row.kind === "ambiguous");
   if (ambiguousRow) return `Choose who “${ambiguousRow.name}” is`;
-  return includedRows.some((row) => row.kind === "new" && getNameError(row.name)) ? "Shorten the name that is too long" : null;
+  return includedRows.some((row) => row.kind === "new" && getNameError(row.name))
+    ? "Shorten the name that is too long"
+    : null;
 }
 
 export function getSelection(rows: readonly SignUpRow[]): SignUpSelection {
   const includedRows = rows.filter((row) => row.isIncluded);
   return {
     playerIds: [...new Set(includedRows.filter((row) => row.kind === "matched").map((row) => row.candidates[0]!.id))],
-    newPlayers: includedRows.filter((row) => row.kind === "new").map((row) => ({ ...row.traits, name: row.name, note: "" })),
+    newPlayers: includedRows
+      .filter((row) => row.kind === "new")
+      .map((row) => ({ ...row.traits, name: row.name, note: "" })),
   };
 }

@@ -3,7 +3,9 @@
 export type SignUpStatus = "confirmed" | "waitlisted" | "declined";
 
 function createPhrasePattern(phrases: string[]): RegExp {
-  return new RegExp(`^(?:(?:lista (?:de |d[oa]s )?|list of )?(?:${phrases.join("|")})(?: list| players| tonight| today| this week)?)$`);
+  return new RegExp(
+    `^(?:(?:lista (?:de |d[oa]s )?|list of )?(?:${phrases.join("|")})(?: list| players| tonight| today| this week)?)$`,
+  );
 }
 
 const STATUS_PATTERNS: [SignUpStatus, RegExp][] = [

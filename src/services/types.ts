@@ -38,7 +38,6 @@ export type DisplayService = {
 
 export type DatePickerProps = {
   date: CalendarDate;
-  maximumDate?: CalendarDate;
   onChange(date: CalendarDate): void;
   onDismiss(): void;
 };

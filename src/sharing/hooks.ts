@@ -16,7 +16,11 @@ export function useImageSharing(): ImageSharing {
   const showToast = useToast();
   const { showMessage } = useDialogs();
 
-  function exportImage(image: ShareableImage, deliverFile: (file: OutgoingFile) => Promise<void>, errorMessage: string): Promise<void> {
+  function exportImage(
+    image: ShareableImage,
+    deliverFile: (file: OutgoingFile) => Promise<void>,
+    errorMessage: string,
+  ): Promise<void> {
     return captureImage(image)
       .then((content) => deliverFile({ name: `${image.fileName}.png`, mimeType: "image/png", content }))
       .catch((error: unknown) => {

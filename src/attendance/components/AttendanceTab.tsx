@@ -34,7 +34,11 @@ export function AttendanceTab({ owner, groupId, linkPrompt, onOpenCheckIn }: Pro
         {groupId === null ? (
           linkPrompt
         ) : (
-          <EmptyState icon="calendar" title="No sessions yet" message="Check players in, and see here who comes how often.">
+          <EmptyState
+            icon="calendar"
+            title="No sessions yet"
+            message="Check players in, and see here who comes how often."
+          >
             <Button label="Check in players" icon="checkmark-done" variant="tonal" onPress={() => onOpenCheckIn()} />
           </EmptyState>
         )}
@@ -48,20 +52,29 @@ export function AttendanceTab({ owner, groupId, linkPrompt, onOpenCheckIn }: Pro
       <TurnoutChart sessions={recentQuery.data} />
       {groupId !== null && (
         <>
-          <Button label="Check in players" icon="checkmark-done" variant="outlined" size="compact" onPress={() => onOpenCheckIn()} />
+          <Button
+            label="Check in players"
+            icon="checkmark-done"
+            variant="outlined"
+            size="compact"
+            onPress={() => onOpenCheckIn()}
+          />
           <SegmentedControl label="View" segments={VIEW_SEGMENTS} value={view} onChange={setView} />
         </>
       )}
     </>
   );
 
-  if (view === "players" && groupId !== null) return <RateList groupId={groupId} sessions={recentQuery.data} header={header} />;
+  if (view === "players" && groupId !== null)
+    return <RateList groupId={groupId} sessions={recentQuery.data} header={header} />;
   return (
     <PagedList
       query={sessionsQuery}
       subject="the attendance"
       header={header}
-      renderItem={(session) => <SessionRow session={session} onCorrect={groupId === null ? undefined : onOpenCheckIn} />}
+      renderItem={(session) => (
+        <SessionRow session={session} onCorrect={groupId === null ? undefined : onOpenCheckIn} />
+      )}
     />
   );
 }

@@ -11,7 +11,13 @@ type Props = {
   onChange(playerId: string, isPresent: boolean): void;
 };
 
-export const CheckInRow = memo(function CheckInRow({ player, isPresent, isFirst, isLast, onChange }: Props): ReactElement {
+export const CheckInRow = memo(function CheckInRow({
+  player,
+  isPresent,
+  isFirst,
+  isLast,
+  onChange,
+}: Props): ReactElement {
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <CheckRow

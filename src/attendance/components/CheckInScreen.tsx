@@ -41,7 +41,9 @@ export function CheckInScreen(props: Props): ReactElement {
   }
 
   if (!rosterQuery.data || !presenceQuery.data) {
-    return <PendingScreen title="Check-in" query={rosterQuery.data ? presenceQuery : rosterQuery} subject="the check-in" />;
+    return (
+      <PendingScreen title="Check-in" query={rosterQuery.data ? presenceQuery : rosterQuery} subject="the check-in" />
+    );
   }
 
   const { players } = rosterQuery.data;
@@ -88,7 +90,10 @@ export function CheckInScreen(props: Props): ReactElement {
           items={visiblePlayers}
           header={
             <>
-              <PresentCounter presentCount={presentCount} caption={caption ?? `of ${formatCount(players.length, "player")}`} />
+              <PresentCounter
+                presentCount={presentCount}
+                caption={caption ?? `of ${formatCount(players.length, "player")}`}
+              />
               <CheckInShortcuts
                 sessionKey={sessionKey}
                 rosterIds={players.map((player) => player.id)}

@@ -24,14 +24,20 @@ export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, 
     const removedIds = difference(presentIds, nextIds);
     if (addedIds.length + removedIds.length === 0) return;
     onChange({ addedIds, removedIds });
-    if (presentIds.length > 0) showToast(message, { onUndo: () => onChange({ addedIds: removedIds, removedIds: addedIds }) });
+    if (presentIds.length > 0)
+      showToast(message, { onUndo: () => onChange({ addedIds: removedIds, removedIds: addedIds }) });
   }
 
   return (
     <Row gap={6} isWrapping>
       <Button label="Paste list" variant="tonal" size="pill" onPress={onPasteList} />
       {previousIds.length > 0 && (
-        <Button label="Same as last time" variant="tonal" size="pill" onPress={() => replaceTicks(previousIds, "Same as last time")} />
+        <Button
+          label="Same as last time"
+          variant="tonal"
+          size="pill"
+          onPress={() => replaceTicks(previousIds, "Same as last time")}
+        />
       )}
       <Button label="All" variant="tonal" size="pill" onPress={() => replaceTicks(rosterIds, "Everyone ticked")} />
       <Button label="None" variant="tonal" size="pill" onPress={() => replaceTicks([], "Ticks cleared")} />

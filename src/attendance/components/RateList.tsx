@@ -14,7 +14,12 @@ function RateRow({ name, attendedCount, sessionCount, rate }: AttendanceRate): R
   const percentage = Math.round(100 * rate);
   const hasSessions = sessionCount > 0;
   return (
-    <FieldRow title={name} caption={hasSessions ? `${attendedCount} of ${formatCount(sessionCount, "session")}` : "No sessions since joining"}>
+    <FieldRow
+      title={name}
+      caption={
+        hasSessions ? `${attendedCount} of ${formatCount(sessionCount, "session")}` : "No sessions since joining"
+      }
+    >
       <View style={[styles.track, { backgroundColor: colors.primaryContainer }]}>
         <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
       </View>

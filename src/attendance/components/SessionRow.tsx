@@ -33,9 +33,23 @@ function SessionDetails({ session, onCorrect }: Props): ReactElement {
       </Row>
       <Row isWrapping>
         {onCorrect && (
-          <Button label="Correct" icon="pencil" variant="tonal" size="compact" style={layoutStyles.grow} onPress={() => onCorrect(session.date)} />
+          <Button
+            label="Correct"
+            icon="pencil"
+            variant="tonal"
+            size="compact"
+            style={layoutStyles.grow}
+            onPress={() => onCorrect(session.date)}
+          />
         )}
-        <Button label="Delete" icon="trash-outline" variant="outlined" size="compact" style={layoutStyles.grow} onPress={confirmDeletion} />
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="outlined"
+          size="compact"
+          style={layoutStyles.grow}
+          onPress={confirmDeletion}
+        />
       </Row>
     </>
   );

@@ -23,7 +23,8 @@ export function TurnoutChart({ sessions }: { sessions: RecentSession[] }): React
       <View>
         <Text variant="cardTitle">Turnout</Text>
         <Text variant="caption" color="textSecondary">
-          {Math.round(meanBy(sessions, countPresent))} on average over the last {formatCount(sessions.length, "session")}
+          {Math.round(meanBy(sessions, countPresent))} on average over the last{" "}
+          {formatCount(sessions.length, "session")}
         </Text>
       </View>
       <MaxFontScaleContext value={1.2}>

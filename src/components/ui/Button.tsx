@@ -17,6 +17,8 @@ const VARIANTS = {
 
 type Props = {
   label: string;
+  /** Defaults to `label`; required in effect when `label` is empty. */
+  accessibilityLabel?: string;
   onPress: PressHandler;
   variant?: keyof typeof VARIANTS;
   size?: "regular" | "compact" | "pill";
@@ -26,20 +28,31 @@ type Props = {
 };
 
 export function Button(props: Props): ReactElement {
-  const { label, onPress, variant = "primary", size = "regular", icon, isDisabled, style } = props;
+  const {
+    label,
+    accessibilityLabel = label,
+    onPress,
+    variant = "primary",
+    size = "regular",
+    icon,
+    isDisabled,
+    style,
+  } = props;
   const { colors } = useTheme();
   const { background, border, content } = VARIANTS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, styles[size], { backgroundColor: colors[background], borderColor: colors[border] }, style]}
     >
       {icon && <Icon name={icon} size={size === "regular" ? 20 : 18} color={content} />}
-      <Text variant={size === "regular" ? "button" : "label"} color={content} isCentered>
-        {label}
-      </Text>
+      {label !== "" && (
+        <Text variant={size === "regular" ? "button" : "label"} color={content} isCentered>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

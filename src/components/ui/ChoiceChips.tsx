@@ -4,10 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radii, useTheme } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
-import { TeamDot } from "./marks";
 import type { Segment } from "./SegmentedControl";
 import { Text } from "./Text";
 import { Touchable, type PressHandler } from "./Touchable";
+import { TeamDot } from "./marks";
 
 type ChipProps = {
   label: string;
@@ -21,7 +21,16 @@ type ChipProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Chip({ label, accessibilityLabel, role, isSelected, onPress, icon, teamHex, style }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  accessibilityLabel,
+  role,
+  isSelected,
+  onPress,
+  icon,
+  teamHex,
+  style,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const contentColor = isSelected ? "onPrimary" : "text";
   const colorStyle = isSelected

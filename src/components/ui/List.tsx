@@ -56,7 +56,11 @@ type PagedListProps<Item> = Omit<Props<Item>, "items" | "onEndReached"> & {
   subject: string;
 };
 
-export function PagedList<Item extends { id: string }>({ query, subject, ...props }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({
+  query,
+  subject,
+  ...props
+}: PagedListProps<Item>): ReactElement {
   if (!query.data || query.isError) return <QueryFallback query={query} subject={subject} />;
   return <List {...props} items={query.data} onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })} />;
 }

@@ -6,10 +6,10 @@ import { fontFamilies, radii, sizes, useTheme } from "@/theme";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
-import { useOverlay } from "./overlays/OverlayProvider";
-import { Sheet } from "./overlays/Sheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useOverlay } from "./overlays/OverlayProvider";
+import { Sheet } from "./overlays/Sheet";
 
 type Props<Value> = {
   label: string;
@@ -46,7 +46,12 @@ function WheelSheet<Value extends number>({ onClose, ...props }: Props<Value> & 
   }
 
   return (
-    <Sheet title={props.label} onClose={onClose} isScrollable={false} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title={props.label}
+      onClose={onClose}
+      isScrollable={false}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <OptionPicker {...props} value={value} onChange={changeValue} />
     </Sheet>
   );

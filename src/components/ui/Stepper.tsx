@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "./IconButton";
-import { Row } from "./layout";
 import { Text } from "./Text";
+import { Row } from "./layout";
 
 type Props = {
   /** The plural noun that is counted: "teams". */
@@ -15,11 +15,21 @@ type Props = {
 export function Stepper({ unit, value, range, onChange }: Props): ReactElement {
   return (
     <Row>
-      <IconButton icon="remove" label={`Fewer ${unit}`} isDisabled={value <= range.min} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon="remove"
+        label={`Fewer ${unit}`}
+        isDisabled={value <= range.min}
+        onPress={() => onChange(value - 1)}
+      />
       <Text variant="sheetTitle" aria-live="polite" isCentered style={{ minWidth: 32 }}>
         {value}
       </Text>
-      <IconButton icon="add" label={`More ${unit}`} isDisabled={value >= range.max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon="add"
+        label={`More ${unit}`}
+        isDisabled={value >= range.max}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   );
 }

@@ -15,7 +15,12 @@ export function Text({ variant = "body", color = "text", isCentered, style, ...p
     <NativeText
       allowFontScaling={maxFontScale > 1}
       maxFontSizeMultiplier={maxFontScale}
-      style={[textStyles[variant], { color: colors[color], flexShrink: 1 }, isCentered && { textAlign: "center" }, style]}
+      style={[
+        textStyles[variant],
+        { color: colors[color], flexShrink: 1 },
+        isCentered && { textAlign: "center" },
+        style,
+      ]}
       {...props}
     />
   );

@@ -20,7 +20,17 @@ export { useActionSheet } from "./overlays/useActionSheet";
 export { useConfirmDiscard, useDiscardGuard } from "./overlays/useDiscardGuard";
 export { usePickDate } from "./overlays/usePickDate";
 export { RootScreen } from "./RootScreen";
-export { CheckMark, CheckRow, EXPAND_DURATION_MS, ExpandableRow, FieldRow, LinkCard, ListRow, rowStyles, SwitchRow } from "./rows";
+export {
+  CheckMark,
+  CheckRow,
+  EXPAND_DURATION_MS,
+  ExpandableRow,
+  FieldRow,
+  LinkCard,
+  ListRow,
+  rowStyles,
+  SwitchRow,
+} from "./rows";
 export { ScrollContent } from "./ScrollContent";
 export { SegmentedControl } from "./SegmentedControl";
 export { Select } from "./Select";
@@ -32,4 +42,5 @@ export { Input, SearchField, TextField } from "./TextField";
 export { Touchable, type PressHandler } from "./Touchable";
 export { UnderlineTabs } from "./UnderlineTabs";
 export { useSingleFlight } from "./useSingleFlight";
+export { useToday } from "./useToday";
 export { Wordmark } from "./Wordmark";

@@ -23,7 +23,12 @@ export function useLayout(): Layout {
 
 type BoxProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
-export function Row({ children, gap = 8, isWrapping, style }: BoxProps & { gap?: number; isWrapping?: boolean }): ReactElement {
+export function Row({
+  children,
+  gap = 8,
+  isWrapping,
+  style,
+}: BoxProps & { gap?: number; isWrapping?: boolean }): ReactElement {
   return <View style={[styles.row, { gap }, isWrapping && styles.wrapping, style]}>{children}</View>;
 }
 

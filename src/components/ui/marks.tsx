@@ -32,22 +32,43 @@ export function Tag({ label, icon, tone = "neutral" }: { label: string; icon?: I
   );
 }
 
-export function Notice({ text, icon = "information-circle", tone = "primary" }: { text: string; icon?: IconName; tone?: Tone }): ReactElement {
+export function Notice({
+  text,
+  icon = "information-circle",
+  tone = "primary",
+}: {
+  text: string;
+  icon?: IconName;
+  tone?: Tone;
+}): ReactElement {
   const { colors } = useTheme();
   const { background, content } = TONES[tone];
   return (
-    <View role={tone === "error" ? "alert" : undefined} style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      role={tone === "error" ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} size={20} color={content} />
       <Text color={content}>{text}</Text>
     </View>
   );
 }
 
-export function IconTile({ icon, size = 44, tone = "primary" }: { icon: IconName; size?: number; tone?: Tone }): ReactElement {
+export function IconTile({
+  icon,
+  size = 44,
+  tone = "primary",
+}: {
+  icon: IconName;
+  size?: number;
+  tone?: Tone;
+}): ReactElement {
   const { colors } = useTheme();
   const { background, content } = TONES[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size / 3, backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, borderRadius: size / 3, backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} size={size / 2} color={content} />
     </View>
   );
@@ -68,7 +89,9 @@ const PULSE = {
 export function LiveDot(): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  return <Animated.View style={[styles.liveDot, { backgroundColor: colors.liveIndicator }, !isMotionReduced && PULSE]} />;
+  return (
+    <Animated.View style={[styles.liveDot, { backgroundColor: colors.liveIndicator }, !isMotionReduced && PULSE]} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,10 +5,10 @@ import Animated, { FadeIn, useAnimatedStyle, withTiming } from "react-native-rea
 import { radii, spacing, useTheme, type ColorToken } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
-import { Card, layoutStyles } from "./layout";
-import { IconTile } from "./marks";
 import { Text } from "./Text";
 import { Touchable, type PressHandler } from "./Touchable";
+import { Card, layoutStyles } from "./layout";
+import { IconTile } from "./marks";
 
 export const EXPAND_DURATION_MS = 180;
 
@@ -76,7 +76,9 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { borderColor: colors.outlineStrong };
   return (
-    <View style={[styles.checkMark, colorStyle]}>{isChecked && <Icon name="checkmark" size={17} color="onPrimary" />}</View>
+    <View style={[styles.checkMark, colorStyle]}>
+      {isChecked && <Icon name="checkmark" size={17} color="onPrimary" />}
+    </View>
   );
 }
 
@@ -105,7 +107,13 @@ export function SwitchRow({ icon, value, onChange, ...text }: SwitchRowProps): R
     transform: [{ translateX: withTiming(value ? 20 : 0, { duration: EXPAND_DURATION_MS }) }],
   }));
   return (
-    <Touchable role="switch" label={text.title} aria-checked={value} onPress={() => onChange(!value)} style={rowStyles.row}>
+    <Touchable
+      role="switch"
+      label={text.title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={rowStyles.row}
+    >
       <Icon name={icon} color="accent" />
       <RowText {...text} />
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.outlineStrong }]}>
@@ -127,7 +135,11 @@ function Chevron({ isExpanded }: { isExpanded: boolean }): ReactElement {
 }
 
 /** `children` mount on expansion, so they may run their own query. */
-export function ExpandableRow({ icon, children, ...text }: RowTextProps & { icon: IconName; children: ReactNode }): ReactElement {
+export function ExpandableRow({
+  icon,
+  children,
+  ...text
+}: RowTextProps & { icon: IconName; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -140,7 +152,10 @@ export function ExpandableRow({ icon, children, ...text }: RowTextProps & { icon
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <Animated.View entering={FadeIn.duration(EXPAND_DURATION_MS)} style={[styles.body, { borderColor: colors.outline }]}>
+        <Animated.View
+          entering={FadeIn.duration(EXPAND_DURATION_MS)}
+          style={[styles.body, { borderColor: colors.outline }]}
+        >
           {children}
         </Animated.View>
       )}

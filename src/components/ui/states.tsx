@@ -8,10 +8,10 @@ import { spacing, useTheme } from "@/theme";
 import { Button } from "./Button";
 import { DetailScreen } from "./DetailScreen";
 import type { IconName } from "./Icon";
-import { Card } from "./layout";
-import { IconTile, Notice, type Tone } from "./marks";
 import { ScrollContent } from "./ScrollContent";
 import { Text } from "./Text";
+import { Card } from "./layout";
+import { IconTile, Notice, type Tone } from "./marks";
 
 /** Most queries finish sooner, and a spinner would only flicker. */
 const SPINNER_DELAY_MS = 250;
@@ -68,7 +68,12 @@ export function QueryFallback({ query, subject }: QueryFallbackProps): ReactElem
   if (!query.isError) return <LoadingState />;
   return (
     <ScrollContent>
-      <EmptyState icon="alert-circle" tone="error" title={`Couldn’t load ${subject}`} message="Nothing was changed or lost.">
+      <EmptyState
+        icon="alert-circle"
+        tone="error"
+        title={`Couldn’t load ${subject}`}
+        message="Nothing was changed or lost."
+      >
         <Button label="Retry" icon="refresh" onPress={() => query.refetch()} />
       </EmptyState>
     </ScrollContent>

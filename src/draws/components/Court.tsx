@@ -36,7 +36,14 @@ function Floor(): ReactElement {
       <Svg width="100%" height="100%">
         <Rect width="100%" height="100%" fill={brandColors.courtBackZone} />
         <Rect width="100%" height={ATTACK_LINE_Y} fill={brandColors.courtFrontZone} />
-        <Line x1={0} x2="100%" y1={ATTACK_LINE_Y} y2={ATTACK_LINE_Y} stroke={brandColors.brandAccent} strokeOpacity={0.6} />
+        <Line
+          x1={0}
+          x2="100%"
+          y1={ATTACK_LINE_Y}
+          y2={ATTACK_LINE_Y}
+          stroke={brandColors.brandAccent}
+          strokeOpacity={0.6}
+        />
         <Line x1={0} x2={0} y1={0} y2="100%" {...boundary} />
         <Line x1="100%" x2="100%" y1={0} y2="100%" {...boundary} />
         <Line x1={0} x2="100%" y1="100%" y2="100%" {...boundary} />
@@ -77,7 +84,15 @@ export function Court({ renderSlot, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   freeZone: { flexGrow: 1, padding: 6, paddingBottom: 10, backgroundColor: brandColors.courtFreeZone },
   net: { height: NET_HEIGHT, borderWidth: 1, borderRadius: 2, borderColor: brandColors.onHeader },
-  floor: { flexGrow: 1, gap: 8, marginTop: 3, marginHorizontal: 6, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 14 },
+  floor: {
+    flexGrow: 1,
+    gap: 8,
+    marginTop: 3,
+    marginHorizontal: 6,
+    paddingHorizontal: 4,
+    paddingTop: 8,
+    paddingBottom: 14,
+  },
   row: { flexGrow: 1, flexDirection: "row", gap: 2, minHeight: 72 },
   slot: { flex: 1 },
 });

@@ -22,7 +22,12 @@ export function FairnessSummary({ draw, pairRules }: { draw: Draw; pairRules: Pa
     <>
       <Row gap={6} isWrapping>
         {getFairnessFigures(draw).map(({ label, isEven }) => (
-          <Tag key={label} label={label} icon={isEven ? "checkmark" : "alert-circle"} tone={isEven ? "accent" : "error"} />
+          <Tag
+            key={label}
+            label={label}
+            icon={isEven ? "checkmark" : "alert-circle"}
+            tone={isEven ? "accent" : "error"}
+          />
         ))}
       </Row>
       {getFairnessNotes(draw, pairRules).map((note, index) => (
@@ -35,7 +40,12 @@ export function FairnessSummary({ draw, pairRules }: { draw: Draw; pairRules: Pa
 function ReserveChip({ name, isSelected }: { name: string; isSelected: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: isSelected ? colors.brandAccent : colors.surface, borderColor: colors.outline }]}>
+    <View
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? colors.brandAccent : colors.surface, borderColor: colors.outline },
+      ]}
+    >
       <Text variant="label" color={isSelected ? "onBrandAccent" : "text"}>
         {name}
       </Text>
@@ -52,7 +62,11 @@ export function DrawBoard({ draw, interaction }: { draw: Draw; interaction: Play
         teams={draw.teams}
         isTwoColumns={isWide}
         renderTeam={(team, teamIndex) => (
-          <Animated.View key={draw.seed} entering={FadeInDown.duration(220).delay(teamIndex * STAGGER_DELAY_MS)} style={layoutStyles.grow}>
+          <Animated.View
+            key={draw.seed}
+            entering={FadeInDown.duration(220).delay(teamIndex * STAGGER_DELAY_MS)}
+            style={layoutStyles.grow}
+          >
             <TeamCard team={team} shortNames={shortNames} interaction={interaction} />
           </Animated.View>
         )}
@@ -72,5 +86,11 @@ export function DrawBoard({ draw, interaction }: { draw: Draw; interaction: Play
 }
 
 const styles = StyleSheet.create({
-  chip: { minHeight: sizes.touchTarget, justifyContent: "center", paddingHorizontal: 16, borderWidth: 1, borderRadius: radii.card },
+  chip: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
 });

@@ -1,7 +1,19 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Button, EmptyState, ExpandableRow, IconButton, InlineFallback, layoutStyles, PagedList, Row, TeamDot, Text, useDialogs } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  ExpandableRow,
+  IconButton,
+  InlineFallback,
+  layoutStyles,
+  PagedList,
+  Row,
+  TeamDot,
+  Text,
+  useDialogs,
+} from "@/components/ui";
 import { formatTime, formatWeekdayDate } from "@/lib/dates";
 import { formatCount } from "@/lib/text";
 import { useImageSharing } from "@/sharing";
@@ -50,8 +62,22 @@ function DrawDetails({ drawId, groupName, onOpenDraw }: Omit<Props, "groupId"> &
       ))}
       {draw.reserves.length > 0 && <NameList name="Reserves" players={draw.reserves} />}
       <Row isWrapping>
-        <Button label="Open" icon="open-outline" variant="tonal" size="compact" style={layoutStyles.grow} onPress={() => onOpenDraw(drawId)} />
-        <Button label="Share" icon="share-outline" variant="outlined" size="compact" style={layoutStyles.grow} onPress={() => shareImage(createTeamImage(draw, groupName))} />
+        <Button
+          label="Open"
+          icon="open-outline"
+          variant="tonal"
+          size="compact"
+          style={layoutStyles.grow}
+          onPress={() => onOpenDraw(drawId)}
+        />
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant="outlined"
+          size="compact"
+          style={layoutStyles.grow}
+          onPress={() => shareImage(createTeamImage(draw, groupName))}
+        />
         <IconButton icon="trash-outline" label="Delete" onPress={confirmDeletion} isPlain />
       </Row>
     </>
@@ -64,9 +90,19 @@ export function DrawHistoryTab({ groupId, ...props }: Props): ReactElement {
     <PagedList
       query={drawsQuery}
       subject="the draws"
-      empty={<EmptyState icon="shuffle" title="No draws yet" message="Tap Draw teams. The teams you save or share are kept here." />}
+      empty={
+        <EmptyState
+          icon="shuffle"
+          title="No draws yet"
+          message="Tap Draw teams. The teams you save or share are kept here."
+        />
+      }
       renderItem={({ id, date, createdAt, teamCount, playerCount }) => (
-        <ExpandableRow icon="shuffle" title={formatWeekdayDate(date)} caption={`${teamCount} teams · ${formatCount(playerCount, "player")} · ${formatTime(createdAt)}`}>
+        <ExpandableRow
+          icon="shuffle"
+          title={formatWeekdayDate(date)}
+          caption={`${teamCount} teams · ${formatCount(playerCount, "player")} · ${formatTime(createdAt)}`}
+        >
           <DrawDetails drawId={id} {...props} />
         </ExpandableRow>
       )}

@@ -1,6 +1,16 @@
 import { useState, type ReactElement } from "react";
 
-import { Button, DetailScreen, layoutStyles, PendingScreen, Row, ScrollContent, Text, useActionSheet, useToast } from "@/components/ui";
+import {
+  Button,
+  DetailScreen,
+  layoutStyles,
+  PendingScreen,
+  Row,
+  ScrollContent,
+  Text,
+  useActionSheet,
+  useToast,
+} from "@/components/ui";
 import type { CalendarDate } from "@/lib/dates";
 import { useServices } from "@/services";
 import { useImageSharing } from "@/sharing";
@@ -12,12 +22,17 @@ import { useDrawContext, useSavedDraw, type DrawContext } from "../hooks";
 import type { Draw, DrawRequest, Participant } from "../types";
 import { useDrawResult, type DrawSource } from "../useDrawResult";
 import { useLineupChanges } from "../useLineupChanges";
-import { createTeamImage } from "./createTeamImage";
 import { DrawBoard, FairnessSummary } from "./DrawBoard";
+import { createTeamImage } from "./createTeamImage";
 
 type CommonProps = { groupName: string; onPlayTeams(draw: Draw): Promise<void> };
 
-function DrawResult({ source, context, groupName, onPlayTeams }: CommonProps & { source: DrawSource; context: DrawContext }): ReactElement {
+function DrawResult({
+  source,
+  context,
+  groupName,
+  onPlayTeams,
+}: CommonProps & { source: DrawSource; context: DrawContext }): ReactElement {
   const { draw, isSaved, criteria, applyEdit, redrawTeams, saveTeams } = useDrawResult(source, context);
   const { handleLateArrival, handleEarlyLeave } = useLineupChanges({ draw, criteria, context, applyEdit });
   // The selection belongs to one state of the draw, so any edit or redraw clears it.
@@ -40,8 +55,18 @@ function DrawResult({ source, context, groupName, onPlayTeams }: CommonProps & {
       void showActionSheet({
         title: player.name,
         actions: [
-          { icon: "swap-horizontal", label: "Swap", caption: "Then tap the other player", onPress: () => startSwap(player) },
-          { icon: "exit-outline", label: "Left early", caption: "Stays in the attendance", onPress: () => handleEarlyLeave(player) },
+          {
+            icon: "swap-horizontal",
+            label: "Swap",
+            caption: "Then tap the other player",
+            onPress: () => startSwap(player),
+          },
+          {
+            icon: "exit-outline",
+            label: "Left early",
+            caption: "Stays in the attendance",
+            onPress: () => handleEarlyLeave(player),
+          },
         ],
       });
       return;
@@ -67,9 +92,23 @@ function DrawResult({ source, context, groupName, onPlayTeams }: CommonProps & {
       title: "Teams",
       actions: [
         { icon: "person-add", label: "Add player", caption: "For a late arrival", onPress: handleLateArrival },
-        { icon: "trophy", label: "Play these teams", caption: "Score tonight’s games", onPress: () => runAfterSave(() => onPlayTeams(draw)) },
-        { icon: "copy", label: "Copy as text", caption: "Names only, for a chat", onPress: () => runAfterSave(copyLineup) },
-        { icon: "image", label: "Save to photos", onPress: () => runAfterSave(() => saveImageToPhotos(createTeamImage(draw, groupName))) },
+        {
+          icon: "trophy",
+          label: "Play these teams",
+          caption: "Score tonight’s games",
+          onPress: () => runAfterSave(() => onPlayTeams(draw)),
+        },
+        {
+          icon: "copy",
+          label: "Copy as text",
+          caption: "Names only, for a chat",
+          onPress: () => runAfterSave(copyLineup),
+        },
+        {
+          icon: "image",
+          label: "Save to photos",
+          onPress: () => runAfterSave(() => saveImageToPhotos(createTeamImage(draw, groupName))),
+        },
       ],
     });
   }
@@ -84,23 +123,45 @@ function DrawResult({ source, context, groupName, onPlayTeams }: CommonProps & {
   ) : (
     <Row gap={6} isWrapping>
       <Button label="Redraw" icon="shuffle" variant="outlined" style={layoutStyles.grow} onPress={redrawTeams} />
-      <Button label={isSaved ? "Saved" : "Save"} variant={isSaved ? "tonal" : "outlined"} style={layoutStyles.grow} onPress={() => runAfterSave(() => showToast("Teams saved"))} />
-      <Button label="Share image" icon="share-outline" style={layoutStyles.grow} onPress={() => runAfterSave(() => shareImage(createTeamImage(draw, groupName)))} />
+      <Button
+        label={isSaved ? "Saved" : "Save"}
+        variant={isSaved ? "tonal" : "outlined"}
+        style={layoutStyles.grow}
+        onPress={() => runAfterSave(() => showToast("Teams saved"))}
+      />
+      <Button
+        label="Share image"
+        icon="share-outline"
+        style={layoutStyles.grow}
+        onPress={() => runAfterSave(() => shareImage(createTeamImage(draw, groupName)))}
+      />
     </Row>
   );
 
   return (
-    <DetailScreen title="Teams" subtitle="Hold a player to swap" action={{ icon: "ellipsis-horizontal", label: "More actions", onPress: showMenu }} footer={footer}>
+    <DetailScreen
+      title="Teams"
+      subtitle="Hold a player to swap"
+      action={{ icon: "ellipsis-horizontal", label: "More actions", onPress: showMenu }}
+      footer={footer}
+    >
       <ScrollContent gap={10}>
         <FairnessSummary draw={draw} pairRules={criteria.pairRules} />
-        <DrawBoard draw={draw} interaction={{ selectedId: selectedPlayer?.id ?? null, onPress: handlePlayerPress, onLongPress: startSwap }} />
+        <DrawBoard
+          draw={draw}
+          interaction={{ selectedId: selectedPlayer?.id ?? null, onPress: handlePlayerPress, onLongPress: startSwap }}
+        />
         {previousReserves && <Text color="textSecondary">{previousReserves}</Text>}
       </ScrollContent>
     </DetailScreen>
   );
 }
 
-function ContextLoader({ groupId, date, ...props }: CommonProps & { source: DrawSource; groupId: string; date: CalendarDate }): ReactElement {
+function ContextLoader({
+  groupId,
+  date,
+  ...props
+}: CommonProps & { source: DrawSource; groupId: string; date: CalendarDate }): ReactElement {
   const contextQuery = useDrawContext(groupId, date);
   if (!contextQuery.data) return <PendingScreen title="Teams" query={contextQuery} subject="the players" />;
   return <DrawResult {...props} context={contextQuery.data} />;
@@ -114,5 +175,7 @@ export function SavedDrawScreen({ drawId, ...props }: CommonProps & { drawId: st
   const drawQuery = useSavedDraw(drawId);
   const draw = drawQuery.data;
   if (!draw) return <PendingScreen title="Teams" query={drawQuery} subject="the teams" />;
-  return <ContextLoader {...props} source={{ savedDraw: { id: drawId, draw } }} groupId={draw.groupId} date={draw.date} />;
+  return (
+    <ContextLoader {...props} source={{ savedDraw: { id: drawId, draw } }} groupId={draw.groupId} date={draw.date} />
+  );
 }

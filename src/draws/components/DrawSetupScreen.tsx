@@ -31,7 +31,10 @@ import type { DrawRequest } from "../types";
 import { SetupPlayersSheet } from "./SetupPlayersSheet";
 import { TeamColorsField } from "./TeamColorsField";
 
-const PER_TEAM_OPTIONS = range(PER_TEAM_RANGE.min, PER_TEAM_RANGE.max + 1).map((value) => ({ value, label: String(value) }));
+const PER_TEAM_OPTIONS = range(PER_TEAM_RANGE.min, PER_TEAM_RANGE.max + 1).map((value) => ({
+  value,
+  label: String(value),
+}));
 
 const BALANCE_ROWS = [
   { option: "skill", title: "Skill", icon: "star" },
@@ -88,19 +91,37 @@ function DrawSetupForm({ groupId, groupName, date, onDraw, context }: Props & { 
         <Card>
           <ListRow
             title={playerIds.length === 0 ? "Tick the players" : "Players"}
-            caption={sittingOutIds.length === 0 ? selectionSummary : `${selectionSummary} · ${sittingOutIds.length} sitting out`}
+            caption={
+              sittingOutIds.length === 0
+                ? selectionSummary
+                : `${selectionSummary} · ${sittingOutIds.length} sitting out`
+            }
             onPress={choosePlayers}
           />
           <Divider />
           <FieldRow title="Teams">
-            <Stepper unit="teams" value={settings.teamCount} range={TEAM_COUNT_RANGE} onChange={(teamCount) => changeSettings({ teamCount })} />
+            <Stepper
+              unit="teams"
+              value={settings.teamCount}
+              range={TEAM_COUNT_RANGE}
+              onChange={(teamCount) => changeSettings({ teamCount })}
+            />
           </FieldRow>
           <Divider />
           <FieldRow title="Players per team">
-            <Select label="Players per team" options={PER_TEAM_OPTIONS} value={settings.perTeam} onChange={(perTeam) => changeSettings({ perTeam })} />
+            <Select
+              label="Players per team"
+              options={PER_TEAM_OPTIONS}
+              value={settings.perTeam}
+              onChange={(perTeam) => changeSettings({ perTeam })}
+            />
           </FieldRow>
         </Card>
-        <TeamColorsField teamCount={settings.teamCount} teamColors={settings.teamColors} onChange={(teamColors) => changeSettings({ teamColors })} />
+        <TeamColorsField
+          teamCount={settings.teamCount}
+          teamColors={settings.teamColors}
+          onChange={(teamColors) => changeSettings({ teamColors })}
+        />
         <Section title="Balance by">
           <Card>
             {BALANCE_ROWS.map(({ option, title, icon }, index) => (

@@ -11,7 +11,13 @@ type NameLabelProps = { name: string; isSelected?: boolean; isLarge?: boolean };
 export function NameLabel({ name, isSelected, isLarge }: NameLabelProps): ReactElement {
   const backgroundColor = isLarge ? brandColors.courtFrontZone : brandColors.courtLabel;
   return (
-    <View style={[styles.label, isLarge && styles.largeLabel, { backgroundColor: isSelected ? brandColors.brandAccent : backgroundColor }]}>
+    <View
+      style={[
+        styles.label,
+        isLarge && styles.largeLabel,
+        { backgroundColor: isSelected ? brandColors.brandAccent : backgroundColor },
+      ]}
+    >
       <Text variant="tag" color={isSelected ? "onBrandAccent" : "onHeader"} isCentered style={styles.name}>
         {name}
       </Text>

@@ -33,7 +33,12 @@ export function PlayerTarget({ player, location, interaction, children }: Props)
   return (
     <Pressable
       accessibilityRole="button"
-      accessibilityLabel={compact([name, location, courtSlot && `slot ${courtSlot}`, position && POSITION_LABELS[position]]).join(", ")}
+      accessibilityLabel={compact([
+        name,
+        location,
+        courtSlot && `slot ${courtSlot}`,
+        position && POSITION_LABELS[position],
+      ]).join(", ")}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === "longpress" ? interaction.onLongPress(player) : interaction.onPress(player)

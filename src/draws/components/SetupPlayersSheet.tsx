@@ -48,7 +48,12 @@ export function SetupPlayersSheet({ store, players, defaultStatus, onClose }: Pr
       isScrollable={false}
       footer={
         <Row>
-          <Button label="All" variant="outlined" style={layoutStyles.grow} onPress={() => setStatus(excludedIds, "playing")} />
+          <Button
+            label="All"
+            variant="outlined"
+            style={layoutStyles.grow}
+            onPress={() => setStatus(excludedIds, "playing")}
+          />
           <Button label="Done" style={{ flexGrow: 3 }} onPress={onClose} />
         </Row>
       }

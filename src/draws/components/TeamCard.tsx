@@ -70,8 +70,17 @@ export function TeamCard({ team, shortNames, interaction }: Props): ReactElement
               Substitutes
             </Text>
             {substitutes.map((player) => (
-              <PlayerTarget key={player.id} player={player} location={`${team.name} substitute`} interaction={interaction}>
-                <NameLabel name={shortNames.get(player.id)!} isSelected={player.id === interaction?.selectedId} isLarge />
+              <PlayerTarget
+                key={player.id}
+                player={player}
+                location={`${team.name} substitute`}
+                interaction={interaction}
+              >
+                <NameLabel
+                  name={shortNames.get(player.id)!}
+                  isSelected={player.id === interaction?.selectedId}
+                  isLarge
+                />
               </PlayerTarget>
             ))}
           </Row>

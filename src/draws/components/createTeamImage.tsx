@@ -20,7 +20,11 @@ export function createTeamImage(draw: Draw, groupName: string): ShareableImage {
     width: isTwoColumns ? TWO_COLUMN_WIDTH : IMAGE_WIDTH,
     content: (
       <ImageFrame title={groupName} subtitle={formatLongDate(draw.date)}>
-        <TeamGrid teams={draw.teams} isTwoColumns={isTwoColumns} renderTeam={(team) => <TeamCard team={team} shortNames={shortNames} />} />
+        <TeamGrid
+          teams={draw.teams}
+          isTwoColumns={isTwoColumns}
+          renderTeam={(team) => <TeamCard team={team} shortNames={shortNames} />}
+        />
         {draw.reserves.length > 0 && (
           <Text variant="button" color="onHeader">
             <Text variant="section" color="brandAccent">

@@ -1,7 +1,7 @@
 import { compareTuples } from "@/lib/compareTuples";
 
-import { dealCyclically, dealGreedily } from "./dealPlayers";
 import type { Partition } from "./Partition";
+import { dealCyclically, dealGreedily } from "./dealPlayers";
 import type { Random } from "./random";
 import { compareWithCosts, getCosts, type RankingLine } from "./ranking";
 import type { DrawOptions, DrawPlayer } from "./types";

@@ -1,7 +1,15 @@
 import type { ReactElement } from "react";
 
 import { AttendanceTab, type CheckInTarget } from "@/attendance";
-import { Button, DetailScreen, PendingScreen, UnderlineTabs, useActionSheet, useGoBack, useOverlay } from "@/components/ui";
+import {
+  Button,
+  DetailScreen,
+  PendingScreen,
+  UnderlineTabs,
+  useActionSheet,
+  useGoBack,
+  useOverlay,
+} from "@/components/ui";
 import { DrawHistoryTab } from "@/draws";
 import type { CalendarDate } from "@/lib/dates";
 import { formatCount } from "@/lib/text";
@@ -21,7 +29,13 @@ type Props = {
   onOpenDraw(draw: GroupReference & { drawId: string }): void;
 };
 
-function GroupDetail({ group, onOpenPlayerForm, onPasteList, onOpenCheckIn, onOpenDraw }: Props & { group: GroupSummary }): ReactElement {
+function GroupDetail({
+  group,
+  onOpenPlayerForm,
+  onPasteList,
+  onOpenCheckIn,
+  onOpenDraw,
+}: Props & { group: GroupSummary }): ReactElement {
   const renameGroup = useRenameGroup();
   const deleteGroup = useDeleteGroup();
   const showActionSheet = useActionSheet();
@@ -29,7 +43,11 @@ function GroupDetail({ group, onOpenPlayerForm, onPasteList, onOpenCheckIn, onOp
   const goBack = useGoBack();
 
   const reference = { groupId: group.id, groupName: group.name };
-  const checkInTarget: CheckInTarget = { owner: { type: "group", id: group.id }, ownerName: group.name, groupId: group.id };
+  const checkInTarget: CheckInTarget = {
+    owner: { type: "group", id: group.id },
+    ownerName: group.name,
+    groupId: group.id,
+  };
 
   function showRenameSheet(): Promise<void> {
     return showOverlay((close) => (
@@ -56,15 +74,30 @@ function GroupDetail({ group, onOpenPlayerForm, onPasteList, onOpenCheckIn, onOp
       title={group.name}
       subtitle={`${formatCount(group.playerCount, "player")} · ${formatCount(group.womanCount, "woman", "women")}`}
       action={{ icon: "ellipsis-horizontal", label: "More actions", onPress: showMenu }}
-      footer={<Button label="Draw teams" icon="shuffle" variant="accent" onPress={() => onOpenCheckIn({ ...checkInTarget, leadsToDraw: true })} />}
+      footer={
+        <Button
+          label="Draw teams"
+          icon="shuffle"
+          variant="accent"
+          onPress={() => onOpenCheckIn({ ...checkInTarget, leadsToDraw: true })}
+        />
+      }
     >
       <UnderlineTabs
         tabs={{
           Players: (
-            <PlayersTab groupId={group.id} onOpenForm={(playerId) => onOpenPlayerForm({ ...reference, playerId })} onPasteList={() => onPasteList(reference)} />
+            <PlayersTab
+              groupId={group.id}
+              onOpenForm={(playerId) => onOpenPlayerForm({ ...reference, playerId })}
+              onPasteList={() => onPasteList(reference)}
+            />
           ),
           Attendance: (
-            <AttendanceTab owner={checkInTarget.owner} groupId={group.id} onOpenCheckIn={(initialDate) => onOpenCheckIn({ ...checkInTarget, initialDate })} />
+            <AttendanceTab
+              owner={checkInTarget.owner}
+              groupId={group.id}
+              onOpenCheckIn={(initialDate) => onOpenCheckIn({ ...checkInTarget, initialDate })}
+            />
           ),
           History: <DrawHistoryTab {...reference} onOpenDraw={(drawId) => onOpenDraw({ ...reference, drawId })} />,
         }}

@@ -1,6 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { Button, EmptyState, LinkCard, List, QueryFallback, RootScreen, SectionLabel, useOverlay } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  LinkCard,
+  List,
+  QueryFallback,
+  RootScreen,
+  SectionLabel,
+  useOverlay,
+} from "@/components/ui";
 import { CourtIllustration } from "@/draws";
 import { formatShortDate } from "@/lib/dates";
 import { formatCount } from "@/lib/text";
@@ -53,11 +62,22 @@ export function GroupsScreen({ banners, onOpenGroup }: Props): ReactElement {
             </>
           }
           empty={
-            <EmptyState illustration={<CourtIllustration />} title="Create your first group" message="Add the people you play with. Everything stays on this phone.">
+            <EmptyState
+              illustration={<CourtIllustration />}
+              title="Create your first group"
+              message="Add the people you play with. Everything stays on this phone."
+            >
               {newGroupButton}
             </EmptyState>
           }
-          renderItem={(group) => <LinkCard icon="people" title={group.name} caption={describeGroup(group)} onPress={() => onOpenGroup(group.id)} />}
+          renderItem={(group) => (
+            <LinkCard
+              icon="people"
+              title={group.name}
+              caption={describeGroup(group)}
+              onPress={() => onOpenGroup(group.id)}
+            />
+          )}
         />
       ) : (
         <QueryFallback query={groupsQuery} subject="your groups" />

@@ -34,7 +34,9 @@ export function CorrectRowSheet({ listedName, players, onClose }: Props): ReactE
             isDisabled={getNameError(name) !== null}
             onPress={() => onClose({ name: normalizeText(name), playerId: null, isIncluded: true })}
           />
-          {players.length > 0 && <Button label="Choose from the group" variant="outlined" onPress={chooseExistingPlayer} />}
+          {players.length > 0 && (
+            <Button label="Choose from the group" variant="outlined" onPress={chooseExistingPlayer} />
+          )}
         </>
       }
     >

@@ -42,8 +42,22 @@ export function PairRulesField({ rules, otherPlayers, onChange }: Props): ReactE
         );
       })}
       <Row isWrapping>
-        <Button label="Together with…" icon="link" variant="tonal" size="compact" style={layoutStyles.grow} onPress={() => addRule("together")} />
-        <Button label="Apart from…" icon="unlink" variant="tonal" size="compact" style={layoutStyles.grow} onPress={() => addRule("apart")} />
+        <Button
+          label="Together with…"
+          icon="link"
+          variant="tonal"
+          size="compact"
+          style={layoutStyles.grow}
+          onPress={() => addRule("together")}
+        />
+        <Button
+          label="Apart from…"
+          icon="unlink"
+          variant="tonal"
+          size="compact"
+          style={layoutStyles.grow}
+          onPress={() => addRule("apart")}
+        />
       </Row>
       <Text variant="caption" color="textSecondary">
         The draw follows these first. They never appear in what you share.

@@ -20,7 +20,15 @@ import { formatCount } from "@/lib/text";
 import { useServices } from "@/services";
 
 import { useRoster } from "../hooks";
-import { createSignUpRows, findBlocker, getSelection, readSignUpList, type RowEdit, type SignUpRow, type SignUpSelection } from "../signUpRows";
+import {
+  createSignUpRows,
+  findBlocker,
+  getSelection,
+  readSignUpList,
+  type RowEdit,
+  type SignUpRow,
+  type SignUpSelection,
+} from "../signUpRows";
 import type { Player } from "../types";
 import { CorrectRowSheet } from "./CorrectRowSheet";
 import { SignUpRowCard } from "./SignUpRowCard";
@@ -36,7 +44,12 @@ type Props = {
   onConfirm(selection: SignUpSelection): Promise<{ isSaved: boolean }>;
 };
 
-function PasteListForm({ subtitle, purpose, onConfirm, players: currentPlayers }: Props & { players: Player[] }): ReactElement {
+function PasteListForm({
+  subtitle,
+  purpose,
+  onConfirm,
+  players: currentPlayers,
+}: Props & { players: Player[] }): ReactElement {
   // Confirming adds players; matching against the roster as it was keeps the rows still while the screen closes.
   const [players] = useState(currentPlayers);
   const [text, setText] = useState("");
@@ -59,13 +72,16 @@ function PasteListForm({ subtitle, purpose, onConfirm, players: currentPlayers }
   }
 
   async function correctRow(row: SignUpRow): Promise<void> {
-    const edit = await showOverlay<RowEdit>((close) => <CorrectRowSheet listedName={row.name} players={players} onClose={close} />);
+    const edit = await showOverlay<RowEdit>((close) => (
+      <CorrectRowSheet listedName={row.name} players={players} onClose={close} />
+    ));
     if (edit) editRow(row.id, edit);
   }
 
   async function pasteClipboard(): Promise<void> {
     const clipboardText = await clipboard.readText();
-    if (clipboardText.trim() === "") showToast("Nothing to paste. Copy the list in your chat first.", { isError: true });
+    if (clipboardText.trim() === "")
+      showToast("Nothing to paste. Copy the list in your chat first.", { isError: true });
     else setText(clipboardText);
   }
 
@@ -109,8 +125,8 @@ function PasteListForm({ subtitle, purpose, onConfirm, players: currentPlayers }
         }
         empty={
           <Text color="textSecondary">
-            Copy the list in your chat and paste it as it is. Numbers, emoji and waiting lists are fine. You check every name
-            before anything is saved.
+            Copy the list in your chat and paste it as it is. Numbers, emoji and waiting lists are fine. You check every
+            name before anything is saved.
           </Text>
         }
         renderItem={(row, index) => (

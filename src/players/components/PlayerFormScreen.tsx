@@ -30,7 +30,10 @@ type FormValues = { input: PlayerInput; rules: PartnerRule[] };
 function getInitialValues({ players, pairRules }: Roster, playerId?: string): FormValues {
   const rules = pairRules
     .filter(({ playerIds }) => playerIds.some((id) => id === playerId))
-    .map(({ playerIds: [firstId, secondId], type }) => ({ partnerId: firstId === playerId ? secondId : firstId, type }));
+    .map(({ playerIds: [firstId, secondId], type }) => ({
+      partnerId: firstId === playerId ? secondId : firstId,
+      type,
+    }));
   return { input: players.find((player) => player.id === playerId) ?? EMPTY_PLAYER_INPUT, rules };
 }
 
@@ -88,7 +91,9 @@ function PlayerForm({ groupId, groupName, playerId, roster }: Props & { roster: 
       action={playerId ? { icon: "trash-outline", label: "Delete player", onPress: deleteAndClose } : undefined}
       footer={
         <Row isWrapping>
-          {!playerId && <Button label="Save and add another" variant="outlined" style={layoutStyles.grow} onPress={saveAndReset} />}
+          {!playerId && (
+            <Button label="Save and add another" variant="outlined" style={layoutStyles.grow} onPress={saveAndReset} />
+          )}
           <Button label="Save" style={[layoutStyles.grow, { minWidth: 96 }]} onPress={saveAndClose} />
         </Row>
       }

@@ -30,7 +30,11 @@ export function PlayerPickerSheet({ players, emptyText, onClose, ...sheetProps }
         items={filterByName(players, searchText)}
         emptyText={searchText === "" ? emptyText : "Nobody has that name."}
         renderItem={(player) => (
-          <ListRow title={player.name} trailing={<PositionTag position={player.position} />} onPress={() => onClose(player)} />
+          <ListRow
+            title={player.name}
+            trailing={<PositionTag position={player.position} />}
+            onPress={() => onClose(player)}
+          />
         )}
       />
     </Sheet>

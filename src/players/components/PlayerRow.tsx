@@ -46,7 +46,9 @@ export function PlayerRow({ player, onEdit, onDelete }: Props): ReactElement {
     >
       <View style={{ backgroundColor: colors.surface }}>
         <Touchable
-          label={compact([name, `skill ${skill}`, position && POSITION_LABELS[position], isWoman && "woman"]).join(", ")}
+          label={compact([name, `skill ${skill}`, position && POSITION_LABELS[position], isWoman && "woman"]).join(
+            ", ",
+          )}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => void confirmDeletion()}
           onPress={openForm}

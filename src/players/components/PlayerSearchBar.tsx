@@ -9,18 +9,30 @@ export function PlayerSearchBar({ searchText, onSearch, onAddPlayer, children }:
     <Row isWrapping>
       <SearchField value={searchText} onChange={onSearch} />
       <Button label="Add player" icon="add" variant="outlined" size="compact" onPress={onAddPlayer} />
-{children}
-</Row>
+      {children}
+    </Row>
   );
 }
 
 export function NoSearchResults(): ReactElement {
-  return <EmptyState icon="search" title="Nobody by that name" message="Check the spelling, or add them as a new player." />;
+  return (
+    <EmptyState icon="search" title="Nobody by that name" message="Check the spelling, or add them as a new player." />
+  );
 }
 
-export function EmptyRoster({ onAddPlayer, onPasteList }: { onAddPlayer: PressHandler; onPasteList: PressHandler }): ReactElement {
+export function EmptyRoster({
+  onAddPlayer,
+  onPasteList,
+}: {
+  onAddPlayer: PressHandler;
+  onPasteList: PressHandler;
+}): ReactElement {
   return (
-    <EmptyState icon="person-add" title="Add your players" message="Paste the sign-up list from your chat, or add people one by one.">
+    <EmptyState
+      icon="person-add"
+      title="Add your players"
+      message="Paste the sign-up list from your chat, or add people one by one."
+    >
       <Button label="Paste list" icon="clipboard-outline" onPress={onPasteList} />
       <Button label="Add player" icon="add" variant="outlined" onPress={onAddPlayer} />
     </EmptyState>

@@ -22,7 +22,12 @@ function NewPlayerControls({ row, onEdit }: Omit<Props, "onCorrect">): ReactElem
     <View style={styles.controls}>
       {nameError && <Text color="error">{nameError}</Text>}
       <Row gap={4}>
-        <SkillInput label={`${name}: skill`} starSize={26} value={traits.skill} onChange={(skill) => onEdit(id, { skill })} />
+        <SkillInput
+          label={`${name}: skill`}
+          starSize={26}
+          value={traits.skill}
+          onChange={(skill) => onEdit(id, { skill })}
+        />
         <Chip
           role="checkbox"
           icon="female"
@@ -62,7 +67,11 @@ function CandidateButtons({ row, onEdit }: Omit<Props, "onCorrect">): ReactEleme
 
 function SignUpRowContent({ row, onEdit, onCorrect }: Props): ReactElement {
   const title = row.kind === "matched" ? row.candidates[0]!.name : row.name;
-  const notes = compact([title !== row.name && `Listed as “${row.name}”`, STATUS_LABELS[row.status], row.isRepeated && "Listed twice"]);
+  const notes = compact([
+    title !== row.name && `Listed as “${row.name}”`,
+    STATUS_LABELS[row.status],
+    row.isRepeated && "Listed twice",
+  ]);
   return (
     <Card>
       <Row gap={0} style={styles.summary}>

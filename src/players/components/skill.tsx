@@ -8,7 +8,9 @@ import { SKILL_RANGE } from "@/lib/domain";
 const SKILL_LEVELS = range(SKILL_RANGE.min, SKILL_RANGE.max + 1);
 
 function Star({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
-  return <Icon name={isFilled ? "star" : "star-outline"} size={size} color={isFilled ? "ratingStar" : "outlineStrong"} />;
+  return (
+    <Icon name={isFilled ? "star" : "star-outline"} size={size} color={isFilled ? "ratingStar" : "outlineStrong"} />
+  );
 }
 
 export function SkillStars({ skill }: { skill: number }): ReactElement {

@@ -9,14 +9,13 @@ import type { DatePickerProps, DatePickerService } from "../types";
 
 const isInline = Platform.OS === "ios";
 
-function DeviceDatePicker({ date, maximumDate, onChange, onDismiss }: DatePickerProps): ReactElement {
+function DeviceDatePicker({ date, onChange, onDismiss }: DatePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
   return (
     <DateTimePicker
       mode="date"
       display={isInline ? "inline" : "default"}
       value={toLocalDate(date)}
-      maximumDate={maximumDate ? toLocalDate(maximumDate) : undefined}
       accentColor={colors.onPrimaryContainer}
       themeVariant={isDark ? "dark" : "light"}
       onValueChange={(_event, value) => onChange(toCalendarDate(value))}

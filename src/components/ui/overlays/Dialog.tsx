@@ -54,7 +54,11 @@ export function useDialogs(): Dialogs {
       <Dialog title={title} onDismiss={() => close()}>
         <Text color="textSecondary">{message}</Text>
         <View style={styles.actions}>
-          <Button label={confirmLabel} variant={isDestructive ? "destructive" : "primary"} onPress={() => close(true)} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            onPress={() => close(true)}
+          />
           <Button label={cancelLabel} variant="outlined" onPress={() => close()} />
         </View>
       </Dialog>

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, sizes, spacing, useTheme } from "@/theme";
 
 import { IconButton } from "../IconButton";
-import { layoutStyles, Row, useLayout } from "../layout";
 import { Text } from "../Text";
+import { layoutStyles, Row, useLayout } from "../layout";
 import { useConfirmDiscard } from "./useDiscardGuard";
 import { useHardwareBack } from "./useHardwareBack";
 
@@ -49,8 +49,17 @@ export function Sheet(props: Props): ReactElement {
   const swipeDown = Gesture.Pan().activeOffsetY(DISMISS_DISTANCE).runOnJS(true).onStart(dismissSheet);
 
   return (
-    <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={[layoutStyles.fill, { backgroundColor: colors.scrim }]}>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
+    <Animated.View
+      entering={FadeIn.duration(ENTER_DURATION_MS)}
+      style={[layoutStyles.fill, { backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={handleScrimPress}
+        style={StyleSheet.absoluteFill}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, sizes, spacing, useTheme } from "@/theme";
+import { brandColors, radii, sizes, spacing } from "@/theme";
 
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -20,7 +20,6 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 // The toast sits at the top, where the keyboard cannot hide it. Only its Undo button takes touches.
 function ToastBanner({ toast, onHide }: { toast: Toast; onHide(): void }): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { message, isError, onUndo } = toast;
 
@@ -33,7 +32,7 @@ function ToastBanner({ toast, onHide }: { toast: Toast; onHide(): void }): React
     <View style={[styles.container, { top: insets.top + 6 }]}>
       <Animated.View
         entering={FadeInUp.duration(150)}
-        style={[styles.banner, { backgroundColor: isError ? colors.liveIndicator : colors.headerChip }]}
+        style={[styles.banner, { backgroundColor: isError ? brandColors.liveIndicator : brandColors.headerChip }]}
       >
         <View style={styles.message}>
           <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "onHeader" : "brandAccent"} />
@@ -60,7 +59,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.isError || toast.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.isError || toast.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -8,31 +8,31 @@ import { Button } from "../Button";
 import { useOverlay } from "./OverlayProvider";
 import { Sheet } from "./Sheet";
 
-type Props = { initialDate: CalendarDate; maximumDate?: CalendarDate; onClose(date?: CalendarDate): void };
+type Props = { initialDate: CalendarDate; onClose(date?: CalendarDate): void };
 
-function DatePickerOverlay({ initialDate, maximumDate, onClose }: Props): ReactElement {
+function DatePickerOverlay({ initialDate, onClose }: Props): ReactElement {
   const { presentation, Component } = useServices().datePicker;
   const [date, setDate] = useState(initialDate);
   const onDismiss = (): void => onClose();
 
   if (presentation === "dialog") {
-    return <Component date={date} maximumDate={maximumDate} onChange={onClose} onDismiss={onDismiss} />;
+    return <Component date={date} onChange={onClose} onDismiss={onDismiss} />;
   }
   return (
     <Sheet title="Pick a date" onClose={onDismiss} footer={<Button label="Done" onPress={() => onClose(date)} />}>
       <View style={{ alignItems: "center" }}>
-        <Component date={date} maximumDate={maximumDate} onChange={setDate} onDismiss={onDismiss} />
+        <Component date={date} onChange={setDate} onDismiss={onDismiss} />
       </View>
     </Sheet>
   );
 }
 
 /** Returns a function that resolves with the picked date, or with `initialDate` when cancelled. */
-export function usePickDate(): (initialDate: CalendarDate, maximumDate?: CalendarDate) => Promise<CalendarDate> {
+export function usePickDate(): (initialDate: CalendarDate) => Promise<CalendarDate> {
   const showOverlay = useOverlay();
-  return async (initialDate, maximumDate) => {
+  return async (initialDate) => {
     const date = await showOverlay<CalendarDate>((close) => (
-      <DatePickerOverlay initialDate={initialDate} maximumDate={maximumDate} onClose={close} />
+      <DatePickerOverlay initialDate={initialDate} onClose={close} />
     ));
     return date ?? initialDate;
   };

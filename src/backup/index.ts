@@ -1,0 +1,2 @@
+export { BackupReminder } from "./components/BackupReminder";
+export { BackupSections } from "./components/BackupSections";

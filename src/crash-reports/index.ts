@@ -1,0 +1,4 @@
+export { ErrorBoundary } from "./components/ErrorBoundary";
+export { createCrashReporter } from "./createCrashReporter";
+export { readEndpoint } from "./readEndpoint";
+export { reportUncaughtErrors } from "./reportUncaughtErrors";

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { Card, ListRow, LiveDot, Text } from "@/components/ui";
+import { useTheme } from "@/theme";
+
+import { useLiveMatches } from "../hooks";
+import { countWonSets, formatScore } from "../setRules";
+import { describeMatchStatus } from "./ScoreLines";
+
+export function LiveMatchBanners({ onOpenMatch }: { onOpenMatch(matchId: string): void }): ReactElement {
+  const { colors } = useTheme();
+  const matches = useLiveMatches().data ?? [];
+  return (
+    <>
+      {matches.map((match) => (
+        <Card key={match.id} style={{ backgroundColor: colors.accentContainer, borderColor: colors.accentContainer }}>
+          <ListRow
+            title={`${match.teams.home.name} ${formatScore(countWonSets(match.closedSets))} ${match.teams.away.name}`}
+            caption={`${describeMatchStatus(match)} · ${formatScore(match.openSet!)}`}
+            leading={<LiveDot />}
+            trailing={
+              <Text variant="label" color="accent">
+                Resume
+              </Text>
+            }
+            onPress={() => onOpenMatch(match.id)}
+            style={{ paddingVertical: 14 }}
+          />
+        </Card>
+      ))}
+    </>
+  );
+}

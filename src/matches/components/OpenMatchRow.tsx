@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card, IconButton, Row, Touchable, useActionSheet } from "@/components/ui";
+import { spacing } from "@/theme";
+
+import type { Match } from "../types";
+import { getMatchTitle, useMatchActions } from "../useMatchActions";
+import { describeMatchStatus, ScoreLines } from "./ScoreLines";
+
+export function OpenMatchRow({
+  match,
+  onOpenMatch,
+}: {
+  match: Match;
+  onOpenMatch(matchId: string): void;
+}): ReactElement {
+  const { editMatch, enterResult, deleteMatch } = useMatchActions(match);
+  const showActionSheet = useActionSheet();
+  const title = getMatchTitle(match);
+
+  function showMenu(): Promise<unknown> {
+    return showActionSheet<unknown>({
+      title,
+      subtitle: describeMatchStatus(match),
+      actions: [
+        {
+          icon: "play",
+          label: match.status === "live" ? "Resume scoring" : "Start scoring",
+          onPress: () => onOpenMatch(match.id),
+        },
+        { icon: "keypad", label: "Enter result", caption: "For a match that is already played", onPress: enterResult },
+        { icon: "pencil", label: "Edit match", onPress: editMatch },
+        { icon: "trash", label: "Delete match", isDestructive: true, onPress: deleteMatch },
+      ],
+    });
+  }
+
+  return (
+    <Card>
+      <Row gap={0} style={styles.row}>
+        <Touchable
+          label={`${title}, ${describeMatchStatus(match)}`}
+          onPress={() => onOpenMatch(match.id)}
+          style={styles.summary}
+        >
+          <ScoreLines match={match} />
+        </Touchable>
+        <IconButton icon="ellipsis-vertical" label={`Actions for ${title}`} onPress={showMenu} isPlain />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: 2 },
+  summary: { flex: 1, padding: spacing.card, paddingRight: 2 },
+});
