@@ -3,7 +3,6 @@ import { createDatabase } from "@/database";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
-
 import { openBrowserConnection } from "./preview/browserDatabase";
 import { browserServices } from "./preview/browserServices";
 import { loadSampleClub } from "./sample-data/sampleClub";

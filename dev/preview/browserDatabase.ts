@@ -1,4 +1,3 @@
-
 import { CONNECTION_PRAGMAS } from "@/database/createDatabase";
 import type { SqliteConnection } from "@/services";
 import initSqlJs from "sql.js/dist/sql-wasm-inline.js";

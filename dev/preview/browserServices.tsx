@@ -4,7 +4,6 @@ import noop from "lodash/noop";
 import type { ReactElement } from "react";
 import { captureRef } from "react-native-view-shot";
 
-
 /** A download stands in for both the share sheet and the photo library. */
 async function downloadFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const link = document.createElement("a");

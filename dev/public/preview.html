@@ -24,6 +24,10 @@
       textarea:focus {
         outline: none;
       }
+      /* Expo's Fast Refresh badge would cover the footer. */
+      .__expo_fast_refresh {
+        display: none !important;
+      }
     </style>
   </head>
   <body>

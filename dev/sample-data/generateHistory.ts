@@ -1,4 +1,3 @@
-
 import { changePresence } from "@/attendance/repository";
 import { createDraw } from "@/draws/createDraw";
 import { DEFAULT_DRAW_SETTINGS } from "@/draws/drawSettings";

@@ -1,4 +1,3 @@
-
 import { createRandom } from "@/draws/engine/random";
 import { POSITIONS, type Position } from "@/lib/domain";
 import type { PlayerInput } from "@/players/types";

@@ -20,7 +20,8 @@ const DANGLING_JOINER = /(^|\s)[\u200c\u200d]+/g;
 const MESSAGE_PREFIX = /^(?:\[[\d/.:, apmAPM]{9,30}\]|\d{1,2}[/.]\d{1,2}[/.]\d{2,4},? [\d: apmAPM]{4,9}-) [^:]{1,40}: /;
 const LATER_NUMBER = /[,;]? (?=\d{1,3} ?[.)-] ?\p{L})/gu;
 const NUMBER_PREFIX = /^(?:[*_(#[]{0,2}\d{1,3}(?:[*_]? ?[-–—.):\]°,;]{1,2}[*_]?(?!\d) ?|[*_]? |$|(?=\p{Lu}\p{Ll})))+/u;
-const LETTER_OR_ROMAN_PREFIX = /^(?:[a-z]|[ivx]{2,5})\) |^(?:[a-z]|[ivx]{2,5}|[IVX]{2,5})\. /;
+const LETTER_PREFIX = /^[a-z]\) /i;
+const ROMAN_NUMERAL = /^[ivx]{1,5}(?=[.)] )/gim;
 const BULLET_PREFIX = /^(?:[-–—•·◦▪▫‣⁃●○■□►▸➤→+>] ?|\* |\[[ xX]?\] ?)+/;
 
 /** Reduces the many spellings of numbers, styled letters and separators to plain text. */
@@ -42,7 +43,7 @@ function classifyLine(line: string): SignUpLine {
   // Strike-through may enclose the number: "~2. Ben~".
   const strikeMarker = line.match(/^~+(?=\d)/)?.[0] ?? "";
   const unbulleted = line.slice(strikeMarker.length).replace(BULLET_PREFIX, "");
-  const numberPrefix = (unbulleted.match(NUMBER_PREFIX) ?? unbulleted.match(LETTER_OR_ROMAN_PREFIX))?.[0];
+  const numberPrefix = (unbulleted.match(NUMBER_PREFIX) ?? unbulleted.match(LETTER_PREFIX))?.[0];
   if (numberPrefix) {
     const bareNumber = /^\d+ $/.test(numberPrefix) ? Number(numberPrefix) : undefined;
     return { kind: "numbered", content: strikeMarker + unbulleted.slice(numberPrefix.length), bareNumber };
@@ -60,7 +61,9 @@ function splitInlineNumbers(line: string): string[] {
 }
 
 export function readSignUpLines(text: string): SignUpLine[] {
-  return text
+  // "I." and "V." are initials, unless the list also has a "II.".
+  const hasRomanNumerals = /^ii[.)] /im.test(text);
+  return (hasRomanNumerals ? text.replace(ROMAN_NUMERAL, "1") : text)
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .map(cleanLine)
     .flatMap(splitInlineNumbers)

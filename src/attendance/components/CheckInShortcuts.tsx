@@ -2,7 +2,7 @@ import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import type { ReactElement } from "react";
 
-import { Button, Row, useToast } from "@/components/ui";
+import { Button, IconButton, Row, useToast } from "@/components/ui";
 
 import { usePreviousPresence } from "../hooks";
 import type { PresenceChange, SessionKey } from "../types";
@@ -29,7 +29,7 @@ export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, 
   }
 
   return (
-    <Row gap={6} isWrapping>
+    <Row gap={4} isWrapping>
       <Button label="Paste list" variant="tonal" size="pill" onPress={onPasteList} />
       {previousIds.length > 0 && (
         <Button
@@ -40,7 +40,9 @@ export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, 
         />
       )}
       <Button label="All" variant="tonal" size="pill" onPress={() => replaceTicks(rosterIds, "Everyone ticked")} />
-      <Button label="None" variant="tonal" size="pill" onPress={() => replaceTicks([], "Ticks cleared")} />
+      {presentIds.length > 0 && (
+        <IconButton icon="close" label="Clear ticks" onPress={() => replaceTicks([], "Ticks cleared")} />
+      )}
     </Row>
   );
 }

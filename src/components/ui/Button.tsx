@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.button, paddingHorizontal: 10, borderRadius: radii.button },
   compact: { minHeight: 48, paddingHorizontal: 12, borderRadius: radii.input },
-  pill: { paddingHorizontal: 13, borderRadius: radii.pill },
+  pill: { paddingHorizontal: 11, borderRadius: radii.pill },
 });

@@ -27,7 +27,11 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Pr
             label={segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && { backgroundColor: teamColor?.hex ?? colors.primary }]}
+            style={[
+              styles.segment,
+              { minWidth: `${90 / segments.length}%` },
+              isSelected && { backgroundColor: teamColor?.hex ?? colors.primary },
+            ]}
           >
             {segment.icon && <Icon name={segment.icon} size={17} tint={contentColor} />}
             {teamColor && !isSelected && <TeamDot hex={teamColor.hex} size={10} />}

@@ -1,5 +1,5 @@
 import { uniformInt } from "pure-rand/distribution/uniformInt";
-import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
+import { mersenne } from "pure-rand/generator/mersenne";
 
 export type Random = {
   /** Returns an integer from 0 to `count - 1`. */
@@ -8,9 +8,8 @@ export type Random = {
 };
 
 export function createRandom(seed: number): Random {
-  const generator = xoroshiro128plus(seed);
-  // The first outputs for nearby seeds are correlated; a jump decorrelates them.
-  generator.jump();
+  // The faster xoroshiro128+ is unsuitable: from a 32-bit seed its lowest bit is biased, and with it the team order.
+  const generator = mersenne(seed);
 
   const getIndex = (count: number): number => uniformInt(generator, 0, count - 1);
 

@@ -8,6 +8,8 @@ import type { Side } from "../setRules";
 import type { MatchTeam } from "../types";
 import type { ScoringActions } from "../useScoringActions";
 
+const MAX_ONE_LINE_NAME_LENGTH = 12;
+
 type Props = {
   side: Side;
   team: MatchTeam;
@@ -17,13 +19,14 @@ type Props = {
   /** Before a set's first rally, the − button gives way to choosing the server. */
   canPickServer: boolean;
   scoreFontSize: number;
-  hasPlusIcon: boolean;
+  isPortrait: boolean;
   actions: ScoringActions;
 };
 
 export const ScorePanel = memo(function ScorePanel(props: Props): ReactElement {
-  const { side, team, points, situation, canPickServer, scoreFontSize, hasPlusIcon, actions } = props;
+  const { side, team, points, situation, canPickServer, scoreFontSize, isPortrait, actions } = props;
   const { colors } = useTheme();
+  const hasLongName = isPortrait && team.name.length > MAX_ONE_LINE_NAME_LENGTH;
   const { hex, onColor, borderColor } = getTeamColor(team.color);
   return (
     <View style={[layoutStyles.fill, styles.column]}>
@@ -34,7 +37,12 @@ export const ScorePanel = memo(function ScorePanel(props: Props): ReactElement {
           style={[styles.panel, { backgroundColor: hex, borderColor }]}
         >
           <View style={styles.heading}>
-            <Text variant="header" numberOfLines={1} isCentered style={{ color: onColor }}>
+            <Text
+              variant={hasLongName ? "label" : "header"}
+              numberOfLines={hasLongName ? 3 : 1}
+              isCentered
+              style={{ color: onColor }}
+            >
               {team.name}
             </Text>
             {situation && <Tag label={situation} tone={onColor === colors.onPrimary ? "gold" : "header"} />}
@@ -46,7 +54,7 @@ export const ScorePanel = memo(function ScorePanel(props: Props): ReactElement {
           >
             {points}
           </Text>
-          {hasPlusIcon && (
+          {isPortrait && (
             <View style={styles.plus}>
               <View style={[StyleSheet.absoluteFill, styles.plusBackground, { backgroundColor: onColor }]} />
               <Icon name="add" size={36} tint={onColor} />
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.panel,
   },
-  heading: { alignSelf: "stretch", alignItems: "center", gap: 4, minHeight: 54 },
+  heading: { alignSelf: "stretch", alignItems: "center", gap: 4, minHeight: 68 },
   points: { flexShrink: 0, marginVertical: "auto", includeFontPadding: false },
   plus: { width: 56, height: 56, alignItems: "center", justifyContent: "center" },
   plusBackground: { borderRadius: 28, opacity: 0.2 },

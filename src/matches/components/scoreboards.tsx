@@ -52,7 +52,7 @@ function ScorePanels({ match, state, actions, scoreFontSize, center }: PanelsPro
       situation={describeSide(state, side)}
       canPickServer={state.rallies.length === 0}
       scoreFontSize={scoreFontSize}
-      hasPlusIcon={!center}
+      isPortrait={!center}
       actions={actions}
     />
   ));

@@ -36,7 +36,7 @@ export function TraitFields({ traits, onChange }: Props): ReactElement {
         <SwitchRow
           icon="female"
           title="Woman"
-          caption="Women are spread evenly across the teams"
+          caption="To spread women evenly"
           value={traits.isWoman}
           onChange={(isWoman) => onChange({ isWoman })}
         />

@@ -1,0 +1,151 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildPlayers, insertGroup } from "@/__tests__/support/builders";
+import { getLabels, launchApp, tap, type } from "@/__tests__/support/renderApp";
+
+async function openPlayers(players = buildPlayers(3)) {
+  const app = await launchApp((sql) => insertGroup(sql, players));
+  await tap(/^Tuesday/);
+  return app;
+}
+
+describe("the player form", () => {
+  test("a new player starts at skill 3", async () => {
+    await openPlayers();
+
+    await tap("Add player");
+
+    expect(screen.getByLabelText("Skill 3")).toBeChecked();
+  });
+
+  test("an edit shows in the list", async () => {
+    await openPlayers();
+
+    await tap(/^Ana/, "Skill 5", "Libero", "Woman", "Save");
+
+    expect(screen.getByLabelText("Ana, skill 5, Libero, woman")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [" \u200b ", "Enter a name"],
+    ["A".repeat(41), "Use 40 characters or fewer"],
+  ])("the name %j is refused", async (name, message) => {
+    await openPlayers();
+
+    await tap("Add player");
+    await type("Name", name);
+    await tap("Save");
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test("a duplicate name warns and can be saved", async () => {
+    await openPlayers();
+
+    await tap("Add player");
+    await type("Name", "ANA");
+    expect(screen.getByText(/^Ana is already in this group/)).toBeOnTheScreen();
+    await tap("Save");
+
+    expect(getLabels(/^ana,/i)).toHaveLength(2);
+  });
+
+  test("a failed save shows an error and keeps what was typed", async () => {
+    const app = await openPlayers();
+    await tap("Add player");
+    await type("Name", "Zoe");
+
+    app.failStatements(/INSERT INTO players/);
+    await tap("Save");
+
+    expect(screen.getByText("Couldn’t save the player. Try again.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Zoe");
+  });
+
+  test("leaving with typed text asks first", async () => {
+    await openPlayers();
+    await tap("Add player");
+    await type("Name", "Zoe");
+
+    await tap("Back", "Keep editing");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Zoe");
+  });
+
+  test("a pair rule shows on both players", async () => {
+    await openPlayers();
+
+    await tap(/^Carla/, "Apart from…", "Ana", "Save", /^Ana/);
+
+    expect(screen.getByText("Apart from Carla")).toBeOnTheScreen();
+  });
+
+  test("deleting a player deletes their pair rules", async () => {
+    const app = await openPlayers();
+    await tap(/^Carla/, "Together with…", "Ana", "Save");
+
+    await tap(/^Ana/, "Delete player", "Delete player");
+
+    expect([getLabels(/, skill/).length, await app.selectRows("SELECT * FROM pairRules")]).toEqual([2, []]);
+  });
+});
+
+test("a screen reader can delete a row without swiping", async () => {
+  await openPlayers();
+
+  fireEvent(screen.getByLabelText(/^Ben/), "accessibilityAction", { nativeEvent: { actionName: "delete" } });
+  await tap("Delete player");
+
+  expect(getLabels(/, skill/)).toEqual(["Ana, skill 3", "Carla, skill 3"]);
+});
+
+test("search ignores case and accents", async () => {
+  await openPlayers(buildPlayers(3, (index) => (index === 0 ? { name: "Inês" } : {})));
+
+  await type("Search", "INES");
+
+  expect(getLabels(/, skill/)).toEqual(["Inês, skill 3"]);
+});
+
+describe("pasting a list", () => {
+  async function pasteList(text, players = []) {
+    const app = await openPlayers(players);
+    app.clipboard.readText.mockResolvedValue(text);
+    await tap("Paste list", "Paste from clipboard");
+    return app;
+  }
+
+  test("new players are rated on the same screen", async () => {
+    await pasteList("1. Zoe ✅\n2. Rafa\n3. ~Tom~");
+
+    await tap("Zoe: skill 5", "Zoe: Setter", "Zoe: woman", "Add 2 players");
+
+    expect(getLabels(/, skill/)).toEqual(["Rafa, skill 3", "Zoe, skill 5, Setter, woman"]);
+  });
+
+  test("nothing is written before confirming", async () => {
+    const app = await pasteList("Zoe\nRafa");
+
+    await tap("Zoe: skill 5", "Back", "Discard");
+
+    expect(await app.selectRows("SELECT * FROM players")).toEqual([]);
+  });
+
+  test("a row can be renamed", async () => {
+    await pasteList("Zeo");
+
+    await tap("Correct Zeo");
+    await type("Name", "Zoe");
+    await tap("Use as a new player", "Add 1 player");
+
+    expect(getLabels(/, skill/)).toEqual(["Zoe, skill 3"]);
+  });
+
+  test("a nickname can be matched with an existing player", async () => {
+    await pasteList("Benny", buildPlayers(2));
+
+    await tap("Correct Benny", "Choose from the group", "Ben");
+
+    expect(screen.getByText("0 new · 1 already in the group")).toBeOnTheScreen();
+  });
+});
