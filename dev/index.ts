@@ -1,7 +1,8 @@
-import { App } from "@/App";
-import { createDatabase } from "@/database";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+
+import { App } from "@/App";
+import { createDatabase } from "@/database";
 
 import { openBrowserConnection } from "./preview/browserDatabase";
 import { browserServices } from "./preview/browserServices";

@@ -1,5 +1,25 @@
 const { expect, test } = require("./Preview");
 
+test("a double tap on Erase all data cannot reach the confirming button", async ({ preview, page }) => {
+  await page.clock.install();
+  await preview.open("?sample");
+  await preview.tap("Settings");
+  await preview.getControl("Erase all data").waitFor();
+  const isConfirmationReachable = () =>
+    preview.getControl("Erase everything").evaluate((button) => {
+      const box = button.getBoundingClientRect();
+      return button.contains(document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2));
+    });
+
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await preview.tap("Erase all data");
+  await page.clock.runFor(200);
+  expect(await isConfirmationReachable()).toBe(false);
+
+  await page.clock.resume();
+  await expect.poll(isConfirmationReachable).toBe(true);
+});
+
 test("an exported file restores everything after erasing and reloading", async ({ preview }) => {
   const readTables = ({ buffer }) => ({ ...JSON.parse(buffer).tables, settings: null });
   await preview.open("?sample");

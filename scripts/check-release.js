@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORY = "dist";
 const MAX_ANDROID_BUNDLE_BYTES = 5_000_000;
 const DEVELOPMENT_SOURCE =
   /^\/(?:dev|e2e|benchmarks)\/|^\/src\/.*__tests__|^\/node_modules\/(?:sql\.js|react-native-web)\//;
+const UNUSED_ASSET =
+  /\/(?!Ionicons|OpenSans_(?:400Regular|600SemiBold|700Bold)\.|Pacifico_400Regular)\w+\.ttf$|\/lodash\/lodash\.js$/;
 const ALLOWED_PERMISSIONS = [
   "android.permission.INTERNET",
   "android.permission.ACCESS_NETWORK_STATE",
@@ -44,6 +46,9 @@ function findBundleProblems(platform) {
     ...sources
       .filter((source) => DEVELOPMENT_SOURCE.test(source))
       .map((source) => `The ${platform} bundle contains ${source}`),
+    ...sources
+      .filter((source) => UNUSED_ASSET.test(source))
+      .map((source) => `The ${platform} bundle contains the unused ${source}`),
     ...(platform === "android" && hasBytecode && byteCount > MAX_ANDROID_BUNDLE_BYTES
       ? [`The android bundle exceeds ${MAX_ANDROID_BUNDLE_BYTES} bytes`]
       : []),

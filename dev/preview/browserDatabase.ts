@@ -1,6 +1,7 @@
+import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
+
 import { CONNECTION_PRAGMAS } from "@/database/createDatabase";
 import type { SqliteConnection } from "@/services";
-import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 
 import { createSqlJsConnection } from "../stand-ins/sqlJsConnection";
 

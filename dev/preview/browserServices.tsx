@@ -1,8 +1,9 @@
-import type { DatePickerProps, OutgoingFile, PickedFile, Services } from "@/services";
-import { fontFamilies, radii, useTheme } from "@/theme";
 import noop from "lodash/noop";
 import type { ReactElement } from "react";
 import { captureRef } from "react-native-view-shot";
+
+import type { DatePickerProps, OutgoingFile, PickedFile, Services } from "@/services";
+import { fontFamilies, radii, useTheme } from "@/theme";
 
 /** A download stands in for both the share sheet and the photo library. */
 async function downloadFile({ name, mimeType, content }: OutgoingFile): Promise<void> {

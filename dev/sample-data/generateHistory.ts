@@ -1,3 +1,5 @@
+import range from "lodash/range";
+
 import { changePresence } from "@/attendance/repository";
 import { createDraw } from "@/draws/createDraw";
 import { DEFAULT_DRAW_SETTINGS } from "@/draws/drawSettings";
@@ -14,7 +16,6 @@ import { classifySet, getSetTarget, isMatchDecided, type MatchFormat, type Score
 import { createPlayers, getRoster } from "@/players/repository";
 import type { PlayerInput } from "@/players/types";
 import type { Sql } from "@/services";
-import range from "lodash/range";
 
 // Everything is written through the app's repositories, so generated data is data that the app can produce.
 

@@ -1,8 +1,9 @@
+import times from "lodash/times";
+
 import { createRandom } from "@/draws/engine/random";
 import { POSITIONS, type Position } from "@/lib/domain";
 import type { PlayerInput } from "@/players/types";
 import type { Sql } from "@/services";
-import times from "lodash/times";
 
 import { generateGroup, generateLeague } from "./generateHistory";
 

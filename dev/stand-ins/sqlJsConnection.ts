@@ -1,5 +1,6 @@
-import type { SqliteConnection, SqlValue } from "@/services";
 import type { Database as SqlJsDatabase } from "sql.js";
+
+import type { SqliteConnection, SqlValue } from "@/services";
 
 /** Real SQLite, compiled to WebAssembly, behind expo-sqlite's interface. */
 export function createSqlJsConnection(sqlite: SqlJsDatabase): SqliteConnection {

@@ -55,9 +55,9 @@ async function seedData(sql) {
 }
 
 test.each([
-  ["import", (sql) => importBackup(sql, BACKUP)],
-  ["undoing an import", undoImport],
-  ["erasing", eraseAllData],
+  ["import", (sql) => importBackup(sql, BACKUP), "bulk"],
+  ["undoing an import", undoImport, "bulk"],
+  ["erasing", eraseAllData, "bulk"],
   ["deleting a group", (sql, { group }) => deleteGroup(sql, group.groupId)],
   ["deleting a league", (sql, { leagueId }) => deleteLeague(sql, leagueId)],
   ["saving a new draw", (sql, { group }) => insertDraw(sql, group)],
@@ -65,11 +65,11 @@ test.each([
     "replacing a saved draw",
     async (sql, { drawId }) => saveDraw(sql, { ...(await getDraw(sql, drawId)), reserves: [] }, drawId),
   ],
-])("a failure at any statement of %s leaves the old data", async (_title, runOperation) => {
+])("a failure at any statement of %s leaves the old data", async (_title, runOperation, mode = "incremental") => {
   const testDatabase = await createTestDatabase();
   const seeded = await testDatabase.database.write(seedData);
 
-  await failEachStatement(testDatabase, () => testDatabase.database.write((sql) => runOperation(sql, seeded)));
+  await failEachStatement(testDatabase, () => testDatabase.database.write((sql) => runOperation(sql, seeded), mode));
 });
 
 test("a failure at any statement of a migration leaves the old database", async () => {

@@ -4,9 +4,9 @@ import { ErrorBoundary } from "@/crash-reports";
 import { updateSettings } from "@/settings/repository";
 import { darkColors } from "@/theme/colors";
 
-import { createFakeCrashReporter } from "../../dev/stand-ins/fakeCrashReporter";
 import { buildPlayers, insertGroup } from "./support/builders";
 import { launchApp, tap } from "./support/renderApp";
+import { createFakeCrashReporter } from "../../dev/stand-ins/fakeCrashReporter";
 
 afterEach(() => jest.restoreAllMocks());
 

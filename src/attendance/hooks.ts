@@ -24,6 +24,8 @@ import {
 } from "./repository";
 import type { Presence, PresenceChange, RecentSession, SessionKey, SessionOwner, SessionSummary } from "./types";
 
+const SAVE_ERROR = "Couldn’t save the check-in. Try again.";
+
 function getPresenceKey(key: SessionKey): QueryKey {
   return ["presence", key];
 }
@@ -67,7 +69,7 @@ export function useChangePresence(): (key: SessionKey, change: PresenceChange) =
       void queryClient.invalidateQueries({ queryKey: getPresenceKey(key) });
       queryClient.removeQueries({ queryKey: ["previousPresence"], type: "inactive" });
     },
-    meta: { errorMessage: "Couldn’t save the check-in. Try again." },
+    meta: { errorMessage: SAVE_ERROR },
   });
 
   return (key, change) => {
@@ -85,8 +87,13 @@ export function useChangePresence(): (key: SessionKey, change: PresenceChange) =
   };
 }
 
+/** A toast outlives its screen, so Undo refreshes all queries like any other write. */
+export function useUndoPresenceChange(): Write<[key: SessionKey, change: PresenceChange]> {
+  return useDatabaseWrite(changePresence, SAVE_ERROR);
+}
+
 export function useCheckInPlayers(): Write<[key: SessionKey, groupId: string, selection: SignUpSelection], string[]> {
-  return useDatabaseWrite(checkInPlayers, "Couldn’t save the check-in. Try again.");
+  return useDatabaseWrite(checkInPlayers, SAVE_ERROR);
 }
 
 export function useDeleteSession(): Write<[sessionId: string]> {

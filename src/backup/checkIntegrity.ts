@@ -21,8 +21,9 @@ function assertRows<Name extends TableName>(
   isValid: (row: Row<Name>) => boolean,
 ): void {
   const rows: Row<Name>[] = tables[tableName];
-  const rowIndex = rows.findIndex((row) => !isValid(row));
-  if (rowIndex !== -1) throw createRecordError(tableName, rowIndex, rows[rowIndex], problem);
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    if (!isValid(rows[rowIndex]!)) throw createRecordError(tableName, rowIndex, rows[rowIndex], problem);
+  }
 }
 
 /** Returns a predicate that is false for a `value` that it has already seen in `scope`. Null never repeats. */

@@ -26,15 +26,15 @@ export function useOldestCreatedAt(): UseQueryResult<string | null> {
 }
 
 export function useImportBackup(): Write<[Backup]> {
-  return useDatabaseWrite(importBackup, "Couldn’t import the backup. Your data is unchanged.");
+  return useDatabaseWrite(importBackup, "Couldn’t import the backup. Your data is unchanged.", "bulk");
 }
 
 export function useUndoImport(): Write<[]> {
-  return useDatabaseWrite(undoImport, "Couldn’t undo the import. Your data is unchanged.");
+  return useDatabaseWrite(undoImport, "Couldn’t undo the import. Your data is unchanged.", "bulk");
 }
 
 export function useEraseAllData(): Write<[]> {
-  return useDatabaseWrite(eraseAllData, "Couldn’t erase the data. Nothing was changed.");
+  return useDatabaseWrite(eraseAllData, "Couldn’t erase the data. Nothing was changed.", "bulk");
 }
 
 /** Returns a function that explains a refusal, or reports any other error and shows `fallbackMessage`. */

@@ -22,20 +22,23 @@ function parseJson(text: string): unknown {
   return value;
 }
 
-function checkRowTypes(tableName: TableName, rows: unknown): void {
+/** Validates column by column, and each distinct value once: most values are ids and flags that repeat. */
+function checkRowTypes(tableName: TableName, rows: unknown, validValuesBySchema: Map<z.ZodType, Set<unknown>>): void {
   if (!Array.isArray(rows)) throw new BackupError("brokenRecord", `The “${tableName}” table is missing.`);
-  const schema = ROW_SCHEMAS[tableName];
-  rows.forEach((row: unknown, rowIndex) => {
-    const issue = schema.safeParse(row).error?.issues[0];
-    if (!issue) return;
-    const [columnName] = issue.path;
-    throw createRecordError(
-      tableName,
-      rowIndex,
-      row,
-      columnName ? `has an invalid “${String(columnName)}”` : "is unreadable",
-    );
-  });
+  const unreadableIndex = rows.findIndex((row) => typeof row !== "object" || row === null);
+  if (unreadableIndex !== -1) throw createRecordError(tableName, unreadableIndex, null, "is unreadable");
+
+  for (const [columnName, schema] of Object.entries<z.ZodType>(ROW_SCHEMAS[tableName].shape)) {
+    const validValues = validValuesBySchema.get(schema) ?? new Set();
+    validValuesBySchema.set(schema, validValues);
+    for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+      const value = (rows[rowIndex] as Record<string, unknown>)[columnName];
+      if (validValues.has(value)) continue;
+      if (!schema.safeParse(value).success)
+        throw createRecordError(tableName, rowIndex, rows[rowIndex], `has an invalid “${columnName}”`);
+      validValues.add(value);
+    }
+  }
 }
 
 /** Migrates and fully validates `text`, or throws a `BackupError`. */
@@ -48,7 +51,8 @@ export function parseBackup(text: string): Backup {
   if (!content) throw new BackupError("brokenRecord", "The backup’s date or tables are missing.");
 
   const migratedTables = migrateBackupTables(content.tables, identity.schemaVersion);
-  for (const tableName of TABLE_NAMES) checkRowTypes(tableName, migratedTables[tableName]);
+  const validValuesBySchema = new Map<z.ZodType, Set<unknown>>();
+  for (const tableName of TABLE_NAMES) checkRowTypes(tableName, migratedTables[tableName], validValuesBySchema);
   const tables = migratedTables as Tables;
   checkIntegrity(tables);
   return { exportedAt: content.exportedAt, tables };

@@ -3,7 +3,7 @@ import noop from "lodash/noop";
 import type { Database, Sql, SqliteConnection, SqlValue } from "@/services";
 
 import { migrateDatabase } from "./migrateDatabase";
-import { runTransaction } from "./runTransaction";
+import { runTransaction, runTransactionWithoutForeignKeys } from "./runTransaction";
 
 /** secure_delete overwrites deleted rows, so a deleted name does not remain in the file. */
 export const CONNECTION_PRAGMAS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON";
@@ -27,15 +27,15 @@ function createSql(connection: SqliteConnection, createId: () => string): Sql {
 /** Opens and migrates the database on first use. After a failure, the next operation tries again. */
 export function createDatabase({ openConnection, createId }: Dependencies): Database {
   let connection: SqliteConnection | null = null;
-  let isMigrated = false;
+  let isPrepared = false;
   let queueTail: Promise<void> = Promise.resolve();
 
   async function getConnection(): Promise<SqliteConnection> {
     connection ??= await openConnection();
-    if (!isMigrated) {
+    if (!isPrepared) {
       await migrateDatabase(connection);
       await connection.execAsync(CONNECTION_PRAGMAS);
-      isMigrated = true;
+      isPrepared = true;
     }
     return connection;
   }
@@ -48,7 +48,13 @@ export function createDatabase({ openConnection, createId }: Dependencies): Data
 
   return {
     read: (callback) => enqueueOperation((current) => callback(createSql(current, createId))),
-    write: (callback) =>
-      enqueueOperation((current) => runTransaction(current, () => callback(createSql(current, createId)))),
+    write: (callback, mode = "incremental") =>
+      enqueueOperation((current) => {
+        const runCallback = (): ReturnType<typeof callback> => callback(createSql(current, createId));
+        if (mode === "incremental") return runTransaction(current, runCallback);
+        // The next operation turns foreign keys on again.
+        isPrepared = false;
+        return runTransactionWithoutForeignKeys(current, runCallback);
+      }),
   };
 }

@@ -10,7 +10,7 @@ import {
 } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useServices, type Sql } from "@/services";
+import { useServices, type Sql, type WriteMode } from "@/services";
 
 import { PAGE_SIZE, type Page } from "./statements";
 
@@ -73,11 +73,12 @@ export function useDatabaseRead<Arguments extends unknown[], Value>(
 export function useDatabaseWrite<Arguments extends unknown[], Value>(
   write: (sql: Sql, ...args: Arguments) => Promise<Value>,
   errorMessage: string,
+  mode?: WriteMode,
 ): Write<Arguments, Value> {
   const { database } = useServices();
   const queryClient = useQueryClient();
   const { mutateAsync } = useMutation({
-    mutationFn: (args: Arguments) => database.write((sql) => write(sql, ...args)),
+    mutationFn: (args: Arguments) => database.write((sql) => write(sql, ...args), mode),
     onSuccess: () => refreshQueries(queryClient),
     meta: { errorMessage },
   });

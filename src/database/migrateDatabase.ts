@@ -1,7 +1,7 @@
 import type { SqliteConnection } from "@/services";
 
 import { MIGRATIONS, SCHEMA_VERSION } from "./migrations";
-import { runTransaction } from "./runTransaction";
+import { runTransactionWithoutForeignKeys } from "./runTransaction";
 
 export class NewerSchemaError extends Error {
   override name = "NewerSchemaError";
@@ -23,14 +23,9 @@ export async function migrateDatabase(connection: SqliteConnection): Promise<voi
     throw new NewerSchemaError(`schemaVersion=${storedVersion} exceeds SCHEMA_VERSION=${SCHEMA_VERSION}`);
   }
 
-  // With foreign keys on, rebuilding a table cascades to its children. The pragma has no effect in a transaction.
-  await connection.execAsync("PRAGMA foreign_keys = OFF");
-  await runTransaction(connection, async () => {
+  // With foreign keys on, rebuilding a table would cascade to its children.
+  await runTransactionWithoutForeignKeys(connection, async () => {
     for (const migration of MIGRATIONS.slice(storedVersion)) await connection.execAsync(migration.script);
     await connection.runAsync("UPDATE settings SET schemaVersion = ?", [SCHEMA_VERSION]);
-    const violations = await connection.getAllAsync("PRAGMA foreign_key_check", []);
-    if (violations.length > 0) {
-      throw new Error(`Migration from schemaVersion=${storedVersion} left ${violations.length} foreign key violations`);
-    }
   });
 }

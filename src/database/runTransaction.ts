@@ -15,3 +15,18 @@ export async function runTransaction<Result>(
     throw error;
   }
 }
+
+/** Nothing cascades, and references are checked once before the commit. The caller turns foreign keys on again. */
+export async function runTransactionWithoutForeignKeys<Result>(
+  connection: SqliteConnection,
+  callback: () => Promise<Result>,
+): Promise<Result> {
+  // The pragma has no effect inside a transaction.
+  await connection.execAsync("PRAGMA foreign_keys = OFF");
+  return runTransaction(connection, async () => {
+    const result = await callback();
+    const violations = await connection.getAllAsync("PRAGMA foreign_key_check", []);
+    if (violations.length > 0) throw new Error(`The transaction left ${violations.length} foreign key violations`);
+    return result;
+  });
+}

@@ -6,7 +6,7 @@ import { getColumnNames, type Row, type TableName } from "./rowSchemas";
 
 // Table and column names below come from ROW_SCHEMAS and its types; all values are bound.
 
-const ROWS_PER_INSERT = 2000;
+const ROWS_PER_INSERT = 10_000;
 
 /** Binds rows as JSON, so that one call into native code inserts a whole batch. */
 export async function insertRows<Name extends TableName>(
@@ -15,9 +15,10 @@ export async function insertRows<Name extends TableName>(
   rows: readonly Row<Name>[],
 ): Promise<void> {
   const columnNames = getColumnNames(tableName);
-  const values = columnNames.map((columnName) => `value ->> '$.${columnName}'`);
+  const values = columnNames.map((_columnName, index) => `value ->> '$[${index}]'`);
+  const toValues = (row: Record<string, unknown>): unknown[] => columnNames.map((columnName) => row[columnName]);
   const statement = `INSERT INTO ${tableName} (${columnNames.join()}) SELECT ${values.join()} FROM json_each(?)`;
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) await sql.run(statement, [JSON.stringify(batch, columnNames)]);
+  for (const batch of chunk(rows, ROWS_PER_INSERT)) await sql.run(statement, [JSON.stringify(batch.map(toValues))]);
 }
 
 export async function updateRow<Name extends TableName>(

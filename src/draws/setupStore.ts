@@ -4,7 +4,7 @@ import type { DrawSettings } from "./types";
 
 export type PlayerStatus = "playing" | "sittingOut" | "excluded";
 
-export type SetupState = {
+type SetupState = {
   settings: DrawSettings;
   /** The organizer's choices. They never change attendance. */
   statusOverrides: Record<string, PlayerStatus>;

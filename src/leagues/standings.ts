@@ -3,7 +3,7 @@ import { sortByName } from "@/lib/text";
 import { countWonSets, getLeader, getOpponent, getSetsToWin, SIDES, type Score, type Side } from "@/matches/setRules";
 import type { MatchResult } from "@/matches/types";
 
-export type Criterion = "points" | "wins" | "setRatio" | "pointRatio";
+type Criterion = "points" | "wins" | "setRatio" | "pointRatio";
 
 type Totals = {
   teamId: string;

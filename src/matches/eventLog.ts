@@ -28,8 +28,13 @@ export function parseResultEvent(event: MatchEvent): Score[] | null {
     .map(([home, away]) => ({ home: home!, away: away! }));
 }
 
-export function splitEvents(eventLog: string): MatchEvent[] {
+function splitEvents(eventLog: string): MatchEvent[] {
   return eventLog.match(/\([^()]*\)|[^]/g) ?? [];
+}
+
+/** Like `splitEvents`, but consecutive points stay together, so that a replay takes a few steps per set. */
+export function splitEventRuns(eventLog: string): string[] {
+  return eventLog.match(/[ha]+|\([^()]*\)|[^]/g) ?? [];
 }
 
 /** Removes the last event. Side switches stay: they describe the court, not the score. */

@@ -1,10 +1,11 @@
+import { EVENTS } from "./eventLog";
 import { getOpenSetTarget, isOpenSetWon, type MatchState } from "./replayMatch";
-import { getLeader, getOpponent, getWinningPoints, isDecidingSet, isMatchDecided, type Side } from "./setRules";
+import { getLeader, getOpponent, getWinningPoints, isDecidingSet, isMatchDecided, SIDES, type Side } from "./setRules";
 
 const SIDE_CHANGE_POINTS = 8;
 
 export function getServer({ rallies, firstServer }: MatchState): Side | null {
-  return rallies.at(-1) ?? firstServer;
+  return SIDES.find((side) => rallies.endsWith(EVENTS.addPoint[side])) ?? firstServer;
 }
 
 /** The sides from left to right. */
@@ -13,12 +14,13 @@ export function getSideOrder(state: MatchState): [Side, Side] {
 }
 
 /** True for the one rally after the leading team reaches 8 in the deciding set. */
-export function isSideChangeDue({ format, closedSets, score, rallies }: MatchState): boolean {
+export function isSideChangeDue(state: MatchState): boolean {
+  const { format, closedSets, score } = state;
   const leader = getLeader(score);
   return (
     isDecidingSet(format, closedSets.length) &&
     leader !== null &&
-    leader === rallies.at(-1) &&
+    leader === getServer(state) &&
     score[leader] === SIDE_CHANGE_POINTS
   );
 }

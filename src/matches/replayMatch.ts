@@ -1,4 +1,4 @@
-import { EVENTS, parseResultEvent, splitEvents, type MatchEvent } from "./eventLog";
+import { EVENTS, parseResultEvent, splitEventRuns, type MatchEvent } from "./eventLog";
 import {
   classifySet,
   countWonSets,
@@ -19,8 +19,8 @@ export type MatchState = {
   closedSets: Score[];
   /** The open set. */
   score: Score;
-  /** The winner of each rally of the open set. */
-  rallies: Side[];
+  /** The `EVENTS.addPoint` code of each rally of the open set. */
+  rallies: string;
   firstServer: Side | null;
   winner: Side | null;
   forfeitingSide: Side | null;
@@ -47,7 +47,7 @@ export function getCountedSets(state: MatchState): Score[] {
 function startNextSet(state: MatchState, closedSets: Score[]): void {
   state.closedSets = closedSets;
   state.score = { home: 0, away: 0 };
-  state.rallies = [];
+  state.rallies = "";
   state.firstServer = state.firstServer && getOpponent(state.firstServer);
 }
 
@@ -60,18 +60,19 @@ function finishWithSets(state: MatchState, sets: Score[]): boolean {
   return true;
 }
 
-function addPoint(state: MatchState, side: Side): boolean {
-  if (state.score[side] === MAX_SET_POINTS) return false;
-  state.score[side] += 1;
-  state.rallies.push(side);
+function setRallies(state: MatchState, rallies: string): boolean {
+  const home = rallies.split(EVENTS.addPoint.home).length - 1;
+  const away = rallies.length - home;
+  if (Math.max(home, away) > MAX_SET_POINTS) return false;
+  state.rallies = rallies;
+  state.score = { home, away };
   return true;
 }
 
 function removePoint(state: MatchState, side: Side): boolean {
-  if (state.score[side] === 0) return false;
-  state.score[side] -= 1;
-  state.rallies.splice(state.rallies.lastIndexOf(side), 1);
-  return true;
+  const { rallies } = state;
+  const index = rallies.lastIndexOf(EVENTS.addPoint[side]);
+  return index !== -1 && setRallies(state, rallies.slice(0, index) + rallies.slice(index + 1));
 }
 
 function setFirstServer(state: MatchState, side: Side): boolean {
@@ -104,9 +105,14 @@ function forfeitMatch(state: MatchState, forfeitingSide: Side): boolean {
   return true;
 }
 
-const PLAY_HANDLERS: Record<MatchEvent, (state: MatchState) => boolean> = {
-  [EVENTS.addPoint.home]: (state) => addPoint(state, "home"),
-  [EVENTS.addPoint.away]: (state) => addPoint(state, "away"),
+function addPoints(state: MatchState, points: string): boolean {
+  return setRallies(state, state.rallies + points);
+}
+
+/** Keyed by the first code of a run. */
+const PLAY_HANDLERS: Record<MatchEvent, (state: MatchState, run: string) => boolean> = {
+  [EVENTS.addPoint.home]: addPoints,
+  [EVENTS.addPoint.away]: addPoints,
   [EVENTS.removePoint.home]: (state) => removePoint(state, "home"),
   [EVENTS.removePoint.away]: (state) => removePoint(state, "away"),
   [EVENTS.serveFirst.home]: (state) => setFirstServer(state, "home"),
@@ -117,15 +123,15 @@ const PLAY_HANDLERS: Record<MatchEvent, (state: MatchState) => boolean> = {
   [EVENTS.finishMatch]: (state) => finishWithSets(state, getCountedSets(state)),
 };
 
-function applyEvent(state: MatchState, event: MatchEvent): boolean {
-  const playHandler = PLAY_HANDLERS[event];
-  if (playHandler) return state.winner === null && playHandler(state);
-  if (event === EVENTS.switchSides) {
+function applyRun(state: MatchState, run: string): boolean {
+  const playHandler = PLAY_HANDLERS[run.charAt(0)];
+  if (playHandler) return state.winner === null && playHandler(state, run);
+  if (run === EVENTS.switchSides) {
     state.areSidesSwitched = !state.areSidesSwitched;
     return true;
   }
   // A typed result replaces everything before it, also in a finished match.
-  const sets = parseResultEvent(event);
+  const sets = parseResultEvent(run);
   return sets !== null && findResultError(sets, state.format) === null && finishWithSets(state, sets);
 }
 
@@ -135,13 +141,13 @@ export function replayMatch(eventLog: string, { bestOf, setTarget }: MatchFormat
     format: { bestOf, setTarget },
     closedSets: [],
     score: { home: 0, away: 0 },
-    rallies: [],
+    rallies: "",
     firstServer: null,
     winner: null,
     forfeitingSide: null,
     areSidesSwitched: false,
   };
-  return splitEvents(eventLog).every((event) => applyEvent(state, event)) ? state : null;
+  return splitEventRuns(eventLog).every((run) => applyRun(state, run)) ? state : null;
 }
 
 /** For a log that has been validated, as every stored one is. */

@@ -4,7 +4,7 @@ import { undoLastEvent, type MatchEvent } from "./eventLog";
 import { getMatchState, replayMatch, type MatchState } from "./replayMatch";
 import type { MatchFormat } from "./setRules";
 
-export type ScoringState = {
+type ScoringState = {
   eventLog: string;
   matchState: MatchState;
   /** Shows `event` at once and resolves with whether it is stored. An event that the rules refuse changes nothing. */

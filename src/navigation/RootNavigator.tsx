@@ -37,7 +37,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="EditLeague" component={EditLeagueRoute} />
         <Stack.Screen name="League" component={LeagueRoute} />
         <Stack.Screen name="LeagueTeams" component={LeagueTeamsRoute} />
-        <Stack.Screen name="Scoring" component={ScoringRoute} />
+        <Stack.Screen name="Scoring" component={ScoringRoute} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,6 +10,8 @@ import { PasteListScreen, PlayerFormScreen, useCreatePlayers } from "@/players";
 
 import type { RouteProps } from "./types";
 
+// Quick taps on two rows change the parameters of one route. Screens that copy them into state take a key.
+
 export function GroupRoute({ route, navigation }: RouteProps<"Group">): ReactElement {
   return (
     <GroupScreen
@@ -23,7 +25,7 @@ export function GroupRoute({ route, navigation }: RouteProps<"Group">): ReactEle
 }
 
 export function PlayerFormRoute({ route }: RouteProps<"PlayerForm">): ReactElement {
-  return <PlayerFormScreen {...route.params} />;
+  return <PlayerFormScreen key={route.params.playerId} {...route.params} />;
 }
 
 export function PasteRosterRoute({ route }: RouteProps<"PasteRoster">): ReactElement {
@@ -88,6 +90,6 @@ export function DrawResultRoute({ route, navigation }: RouteProps<"NewDraw" | "S
   return "request" in params ? (
     <NewDrawScreen {...params} onPlayTeams={playTeams} />
   ) : (
-    <SavedDrawScreen {...params} onPlayTeams={playTeams} />
+    <SavedDrawScreen key={params.drawId} {...params} onPlayTeams={playTeams} />
   );
 }

@@ -56,7 +56,8 @@ export const LOGISTICS_WORD = new RegExp(
 );
 
 /** A remark about payment at the end of an entry; tested against the original text. */
-export const PAYMENT_SUFFIX = /(?: (?:not |não |nao |no )?(?:paid|unpaid|pago|pagou|pagó|pagad[oa]|pg|ok|pix|cash))+$/i;
+export const PAYMENT_SUFFIX =
+  /(?: (?:not |não |nao |no )?(?:paid|unpaid|pago|pagou|pagó|pagad[oa]|pg|ok|pix|cash)){1,3}$/i;
 
 /** An entry that marks a free spot. */
 export const PLACEHOLDER = /^(?:x+|free|open|empty|tbd|vag[ao]|livre|libre|vacante|paid|pago|pagado|ok)$/;

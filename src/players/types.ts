@@ -10,7 +10,7 @@ export type Player = PlayerInput & { id: string; createdAt: string };
 /** A pair rule as seen from one of its players. */
 export type PartnerRule = { partnerId: string; type: PairRuleType };
 
-export type StoredPairRule = { playerIds: [string, string]; type: PairRuleType };
+type StoredPairRule = { playerIds: [string, string]; type: PairRuleType };
 
 export type Roster = { players: Player[]; pairRules: StoredPairRule[] };
 

@@ -15,9 +15,12 @@ export type Sql = {
   createId(): string;
 };
 
+/** "bulk" is for replacing whole tables: it checks foreign keys once instead of per row, and nothing cascades. */
+export type WriteMode = "incremental" | "bulk";
+
 /** Runs callbacks one at a time, in call order. A callback that calls `read` or `write` deadlocks. */
 export type Database = {
   read<Result>(callback: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Runs `callback` in a transaction, which rolls back if it rejects. */
-  write<Result>(callback: (sql: Sql) => Promise<Result>): Promise<Result>;
+  write<Result>(callback: (sql: Sql) => Promise<Result>, mode?: WriteMode): Promise<Result>;
 };

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from "react";
-import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from "react-native-paper";
 
 import { lightTheme, type Theme } from "./themes";
 
@@ -8,9 +8,11 @@ const ThemeContext = createContext(lightTheme);
 type Props = { theme: Theme; children: ReactNode };
 
 export function ThemeProvider({ theme, children }: Props): ReactElement {
+  // Merges with Paper's default theme. Importing that theme by name would bundle all of Paper.
+  const paperTheme = usePaperTheme(theme.paper);
   return (
     <ThemeContext value={theme}>
-      <PaperThemeProvider theme={theme.paper}>{children}</PaperThemeProvider>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );
 }

@@ -1,18 +1,17 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import type { MD3Theme } from "react-native-paper";
 
 import { darkColors, lightColors, type Colors } from "./colors";
-import { fontFamilies } from "./typography";
 
-export type Theme = { isDark: boolean; colors: Colors; paper: MD3Theme; navigation: NavigationTheme };
+type PaperOverrides = { dark: boolean; colors: Partial<MD3Theme["colors"]> };
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+export type Theme = { isDark: boolean; colors: Colors; paper: PaperOverrides; navigation: NavigationTheme };
+
+function createPaperOverrides(isDark: boolean, colors: Colors): PaperOverrides {
   const { surface } = colors;
   return {
-    ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 } }),
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
@@ -48,7 +47,7 @@ function createTheme(isDark: boolean, colors: Colors): Theme {
   return {
     isDark,
     colors,
-    paper: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
+    paper: createPaperOverrides(isDark, colors),
     navigation: {
       dark: isDark,
       fonts: DefaultTheme.fonts,

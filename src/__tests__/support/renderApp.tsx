@@ -4,8 +4,8 @@ import { TextInput } from "react-native";
 
 import { App } from "@/App";
 
-import { createFakeCrashReporter } from "../../../dev/stand-ins/fakeCrashReporter";
 import { createTestDatabase } from "./database";
+import { createFakeCrashReporter } from "../../../dev/stand-ins/fakeCrashReporter";
 
 function TextDatePicker({ date, onChange }) {
   return <TextInput aria-label="Date input" defaultValue={date} onChangeText={onChange} />;

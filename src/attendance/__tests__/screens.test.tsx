@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { buildPlayers, insertGroup, insertSession } from "@/__tests__/support/builders";
 import { flushUpdates, launchApp, setClock, tap, trackRenders, type } from "@/__tests__/support/renderApp";
@@ -129,6 +130,21 @@ test("Draw teams on a later day opens that day's check-in", async () => {
   await tap("Draw teams");
 
   expect(screen.getByText("Tuesday · 19 Jan")).toBeOnTheScreen();
+});
+
+test("a check-in left open says that it is for an earlier day when the app returns", async () => {
+  setClock("2027-01-12T19:00");
+  await openGroup();
+  await tap("Draw teams");
+
+  jest.setSystemTime(new Date("2027-01-19T19:00"));
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([eventName, listener]) => eventName === "change" && listener("active"),
+    ),
+  );
+
+  expect(screen.getByText("This check-in is for Tue 12 Jan, not today.")).toBeOnTheScreen();
 });
 
 test("a corrected session shows its new count", async () => {

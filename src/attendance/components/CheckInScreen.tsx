@@ -1,6 +1,15 @@
 import { useState, type ReactElement } from "react";
 
-import { Button, DetailScreen, List, PendingScreen, ScrollContent, useOverlay, usePickDate } from "@/components/ui";
+import {
+  Button,
+  DetailScreen,
+  List,
+  OtherDayNotice,
+  PendingScreen,
+  ScrollContent,
+  useOverlay,
+  usePickDate,
+} from "@/components/ui";
 import { formatShortDate, getToday, type CalendarDate } from "@/lib/dates";
 import { filterByName, formatCount } from "@/lib/text";
 import { EmptyRoster, NewPlayerSheet, NoSearchResults, PlayerSearchBar, useRoster } from "@/players";
@@ -90,6 +99,7 @@ export function CheckInScreen(props: Props): ReactElement {
           items={visiblePlayers}
           header={
             <>
+              {describeTeams && <OtherDayNotice subject="check-in" date={date} />}
               <PresentCounter
                 presentCount={presentCount}
                 caption={caption ?? `of ${formatCount(players.length, "player")}`}

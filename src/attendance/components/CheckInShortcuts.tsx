@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { Button, IconButton, Row, useToast } from "@/components/ui";
 
-import { usePreviousPresence } from "../hooks";
+import { usePreviousPresence, useUndoPresenceChange } from "../hooks";
 import type { PresenceChange, SessionKey } from "../types";
 
 type Props = {
@@ -17,6 +17,7 @@ type Props = {
 
 export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, onPasteList }: Props): ReactElement {
   const previousIds = intersection(usePreviousPresence(sessionKey).data?.presentIds, rosterIds);
+  const undoChange = useUndoPresenceChange();
   const showToast = useToast();
 
   function replaceTicks(nextIds: string[], message: string): void {
@@ -25,7 +26,7 @@ export function CheckInShortcuts({ sessionKey, rosterIds, presentIds, onChange, 
     if (addedIds.length + removedIds.length === 0) return;
     onChange({ addedIds, removedIds });
     if (presentIds.length > 0)
-      showToast(message, { onUndo: () => onChange({ addedIds: removedIds, removedIds: addedIds }) });
+      showToast(message, { onUndo: () => void undoChange(sessionKey, { addedIds: removedIds, removedIds: addedIds }) });
   }
 
   return (

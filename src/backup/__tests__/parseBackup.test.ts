@@ -26,7 +26,7 @@ function getRefusal(text) {
 
 async function importText(text) {
   const { database } = await createTestDatabase();
-  await database.write((sql) => importBackup(sql, parseBackup(text)));
+  await database.write((sql) => importBackup(sql, parseBackup(text)), "bulk");
   return readTables(database);
 }
 

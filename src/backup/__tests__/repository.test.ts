@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildPlayers, insertGroup } from "@/__tests__/support/builders";
 import { createTestDatabase, readTables } from "@/__tests__/support/database";
@@ -72,7 +72,7 @@ async function createImportedDatabase() {
   await database.write((sql) => insertGroup(sql, buildPlayers(3), "Original"));
   const originalTables = await readTables(database);
   const backup = await exportGroup("Imported");
-  await database.write((sql) => importBackup(sql, backup));
+  await database.write((sql) => importBackup(sql, backup), "bulk");
   return { ...testDatabase, originalTables, importedTables: await readTables(database) };
 }
 
@@ -84,8 +84,8 @@ test("export, erase and import give back every field", async () => {
       const expectedTables = await readTables(database);
 
       const fileBytes = Buffer.from(await database.read((sql) => serializeBackup(sql, EXPORTED_AT)));
-      await database.write(eraseAllData);
-      await database.write((sql) => importBackup(sql, parseBackup(fileBytes.toString())));
+      await database.write(eraseAllData, "bulk");
+      await database.write((sql) => importBackup(sql, parseBackup(fileBytes.toString())), "bulk");
 
       expect(await readTables(database)).toEqual(expectedTables);
       sqlite.close();
@@ -97,7 +97,7 @@ test("undoing an import after a restart restores the earlier data", async () => 
   const { reopenDatabase, originalTables } = await createImportedDatabase();
   const database = reopenDatabase();
 
-  await database.write(undoImport);
+  await database.write(undoImport, "bulk");
 
   expect(await readTables(database)).toEqual(originalTables);
 });
@@ -105,8 +105,8 @@ test("undoing an import after a restart restores the earlier data", async () => 
 test("undoing twice returns to the imported data", async () => {
   const { database, importedTables } = await createImportedDatabase();
 
-  await database.write(undoImport);
-  await database.write(undoImport);
+  await database.write(undoImport, "bulk");
+  await database.write(undoImport, "bulk");
 
   expect(await readTables(database)).toEqual(importedTables);
 });
@@ -122,7 +122,7 @@ test("erasing leaves what a fresh install has, also after a restart", async () =
   const { database, reopenDatabase, selectRows } = await createImportedDatabase();
   await database.write((sql) => enqueueReport(sql, { errorType: "TypeError" }));
 
-  await database.write(eraseAllData);
+  await database.write(eraseAllData, "bulk");
 
   expect(await readTables(reopenDatabase())).toEqual(await readTables((await createTestDatabase()).database));
   expect(await selectRows("SELECT id FROM crashReports UNION SELECT id FROM importSnapshots")).toEqual([]);

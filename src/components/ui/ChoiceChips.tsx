@@ -4,10 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radii, useTheme } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { TeamDot } from "./Marks";
 import type { Segment } from "./SegmentedControl";
 import { Text } from "./Text";
 import { Touchable, type PressHandler } from "./Touchable";
-import { TeamDot } from "./marks";
 
 type ChipProps = {
   label: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { formatWeekdayDate, type CalendarDate } from "@/lib/dates";
 
-import { IconTile } from "./marks";
+import { IconTile } from "./Marks";
+import { ListRow } from "./Rows";
 import { usePickDate } from "./overlays/usePickDate";
-import { ListRow } from "./rows";
 
 type Props = { title: string; date: CalendarDate; onChange(date: CalendarDate): void };
 

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, useTheme } from "@/theme";
 
 import { IconButton, type Action } from "./IconButton";
+import { layoutStyles, Row, useLayout } from "./Layout";
 import { MaxFontScaleContext, Text } from "./Text";
-import { layoutStyles, Row, useLayout } from "./layout";
 
 const FOOTER_PADDING = 12;
 

@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 
 import { Button } from "./Button";
+import { layoutStyles } from "./Layout";
+import { EmptyState } from "./States";
 import { StripedBackground } from "./StripedBackground";
 import type { PressHandler } from "./Touchable";
 import { Wordmark } from "./Wordmark";
-import { layoutStyles } from "./layout";
-import { EmptyState } from "./states";
 
 type Props = { title: string; message: string; actionLabel: string; onAction: PressHandler };
 

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 
 import { spacing } from "@/theme";
 
-import { useLayout } from "./layout";
-import { QueryFallback } from "./states";
+import { useLayout } from "./Layout";
+import { QueryFallback } from "./States";
 
 const INITIAL_ROW_COUNT = 14;
 

@@ -6,10 +6,10 @@ import Svg, { Polygon } from "react-native-svg";
 
 import { spacing, useTheme } from "@/theme";
 
+import { layoutStyles, useLayout } from "./Layout";
 import { StripedBackground } from "./StripedBackground";
 import { MaxFontScaleContext, Text } from "./Text";
 import { Wordmark } from "./Wordmark";
-import { layoutStyles, useLayout } from "./layout";
 
 const SLANT_HEIGHT = 26;
 const SHORT_SCREEN_HEIGHT = 700;

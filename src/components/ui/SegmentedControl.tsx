@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { getTeamColor, radii, useTheme } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { TeamDot } from "./Marks";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { TeamDot } from "./marks";
 
 export type Segment<Value> = { value: Value; label: string; icon?: IconName; teamHex?: string };
 

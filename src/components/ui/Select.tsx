@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View, type StyleProp, type TextStyle } from "react-native";
 
 import { fontFamilies, radii, sizes, useTheme } from "@/theme";
 
@@ -10,6 +10,9 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useOverlay } from "./overlays/OverlayProvider";
 import { Sheet } from "./overlays/Sheet";
+
+const CHARACTER_WIDTH = 8;
+const DROPDOWN_PADDING = 76;
 
 type Props<Value> = {
   label: string;
@@ -25,6 +28,7 @@ function OptionPicker<Value extends number>(props: Props<Value> & { style?: Styl
     <Picker
       accessibilityLabel={label}
       mode="dropdown"
+      dropdownIconColor={colors.text}
       selectedValue={value}
       onValueChange={(_value, index) => onChange(options[index]!.value)}
       itemStyle={{ color: colors.text, fontFamily: fontFamilies.semibold }}
@@ -57,45 +61,47 @@ function WheelSheet<Value extends number>({ onClose, ...props }: Props<Value> & 
   );
 }
 
-/** The iOS picker is an inline wheel, so it opens in a sheet. Elsewhere it is a dropdown, laid invisibly over the pill. */
-export function Select<Value extends number>(props: Props<Value>): ReactElement {
+function WheelSelect<Value extends number>(props: Props<Value>): ReactElement {
   const { colors } = useTheme();
   const showOverlay = useOverlay();
   const selectedLabel = props.options.find((option) => option.value === props.value)?.label;
-  const pill = (
-    <View aria-hidden style={[styles.pill, { backgroundColor: colors.surfaceVariant }]}>
+  return (
+    <Touchable
+      label={`${props.label}, ${selectedLabel}`}
+      onPress={() => showOverlay((close) => <WheelSheet {...props} onClose={() => close()} />)}
+      style={[styles.pill, styles.wheelButton, { backgroundColor: colors.surfaceVariant }]}
+    >
       <Text variant="button">{selectedLabel}</Text>
       <Icon name="chevron-down" size={16} />
-    </View>
+    </Touchable>
   );
+}
 
-  if (Platform.OS === "ios") {
-    return (
-      <Touchable
-        label={`${props.label}, ${selectedLabel}`}
-        onPress={() => showOverlay((close) => <WheelSheet {...props} onClose={() => close()} />)}
-      >
-        {pill}
-      </Touchable>
-    );
-  }
+function DropdownSelect<Value extends number>(props: Props<Value>): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Android's picker has no intrinsic width.
+  const labelWidth = Math.max(...props.options.map((option) => option.label.length)) * CHARACTER_WIDTH * fontScale;
+  const colorStyle = { color: colors.text, backgroundColor: colors.surfaceVariant };
   return (
-    <View>
-      {pill}
-      <OptionPicker {...props} style={styles.dropdown} />
+    <View style={[styles.pill, styles.dropdownFrame, { backgroundColor: colors.surfaceVariant }]}>
+      <OptionPicker {...props} style={[styles.dropdown, colorStyle, { width: labelWidth + DROPDOWN_PADDING }]} />
     </View>
   );
 }
 
+/** The iOS picker is an inline wheel, so it opens in a sheet; Android's is a dropdown. */
+export const Select = Platform.OS === "ios" ? WheelSelect : DropdownSelect;
+
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
+  pill: { flexDirection: "row", alignItems: "center", borderRadius: radii.pill, overflow: "hidden" },
+  wheelButton: { gap: 6, paddingHorizontal: 16 },
+  dropdownFrame: { paddingRight: 10 },
+  dropdown: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 16,
-    borderRadius: radii.pill,
+    paddingLeft: 14,
+    borderWidth: 0,
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
   },
-  // Android's screen reader skips views with an opacity of exactly 0.
-  dropdown: { position: "absolute", top: 0, left: 0, width: "100%", height: "100%", opacity: 0.01 },
 });

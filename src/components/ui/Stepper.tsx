@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "./IconButton";
+import { Row } from "./Layout";
 import { Text } from "./Text";
-import { Row } from "./layout";
 
 type Props = {
   /** The plural noun that is counted: "teams". */

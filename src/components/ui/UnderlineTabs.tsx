@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme";
 
+import { useLayout } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { useLayout } from "./layout";
 
 const Tab = createBottomTabNavigator();
 

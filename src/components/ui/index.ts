@@ -1,5 +1,3 @@
-export { Divider } from "react-native-paper";
-
 export { Button } from "./Button";
 export { Chip, ChoiceChips } from "./ChoiceChips";
 export { ColorPalette } from "./ColorPalette";
@@ -8,9 +6,10 @@ export { DetailScreen, useGoBack } from "./DetailScreen";
 export { FailureScreen } from "./FailureScreen";
 export { Icon, type IconName } from "./Icon";
 export { IconButton, type Action } from "./IconButton";
-export { Card, CardSegment, layoutStyles, Row, Section, SectionLabel, useLayout } from "./layout";
+export { Card, CardSegment, Divider, layoutStyles, Row, Section, SectionLabel, useLayout } from "./Layout";
 export { List, PagedList } from "./List";
-export { IconTile, LiveDot, Notice, Tag, TeamDot } from "./marks";
+export { IconTile, LiveDot, Notice, Tag, TeamDot } from "./Marks";
+export { OtherDayNotice } from "./OtherDayNotice";
 export { useDialogs } from "./overlays/Dialog";
 export { OverlayProvider, useOverlay } from "./overlays/OverlayProvider";
 export { Sheet } from "./overlays/Sheet";
@@ -20,21 +19,11 @@ export { useActionSheet } from "./overlays/useActionSheet";
 export { useConfirmDiscard, useDiscardGuard } from "./overlays/useDiscardGuard";
 export { usePickDate } from "./overlays/usePickDate";
 export { RootScreen } from "./RootScreen";
-export {
-  CheckMark,
-  CheckRow,
-  EXPAND_DURATION_MS,
-  ExpandableRow,
-  FieldRow,
-  LinkCard,
-  ListRow,
-  rowStyles,
-  SwitchRow,
-} from "./rows";
+export { CheckRow, EXPAND_DURATION_MS, ExpandableRow, FieldRow, LinkCard, ListRow, rowStyles, SwitchRow } from "./Rows";
 export { ScrollContent } from "./ScrollContent";
 export { SegmentedControl } from "./SegmentedControl";
 export { Select } from "./Select";
-export { EmptyState, InlineFallback, PendingScreen, QueryFallback } from "./states";
+export { EmptyState, InlineFallback, PendingScreen, QueryFallback } from "./States";
 export { Stepper } from "./Stepper";
 export { StripedBackground } from "./StripedBackground";
 export { MaxFontScaleContext, Text } from "./Text";

@@ -41,6 +41,24 @@ test("a read never sees a half-finished transaction", async () => {
   expect(groups).toMatchObject([{ playerCount: 3 }]);
 });
 
+test("a bulk write that leaves a dangling reference rolls back", async () => {
+  const { database } = await createTestDatabase();
+  await database.write((sql) => insertGroup(sql, buildPlayers(1)));
+
+  await expect(database.write((sql) => sql.run("DELETE FROM groups"), "bulk")).rejects.toThrow(
+    "1 foreign key violations",
+  );
+});
+
+test("deletes cascade again after a bulk write", async () => {
+  const { database, selectRows } = await createTestDatabase();
+  await database.write((sql) => insertGroup(sql, buildPlayers(1)), "bulk");
+
+  await database.write((sql) => sql.run("DELETE FROM groups"));
+
+  expect(await selectRows("SELECT * FROM players")).toEqual([]);
+});
+
 test("text that looks like SQL stays text", async () => {
   const { database } = await createTestDatabase();
   const name = `'); DROP TABLE groups; -- "\\`;

@@ -1,7 +1,9 @@
 import type { Migration } from "./types";
 
 const SKILL = "skill INTEGER NOT NULL CHECK (skill BETWEEN 1 AND 5)";
-const POSITION = "position TEXT CHECK (position IN ('setter', 'opposite', 'outside', 'middle', 'libero'))";
+// In a CHECK, SQLite rebuilds a long IN list for every row, which slows an import into the draw tables.
+const POSITION = `position TEXT CHECK (
+  position = 'setter' OR position = 'opposite' OR position = 'outside' OR position = 'middle' OR position = 'libero')`;
 const IS_WOMAN = "isWoman INTEGER NOT NULL CHECK (isWoman IN (0, 1))";
 const DATE = "date TEXT NOT NULL CHECK (date IS date(date))";
 const COLOR = "color TEXT NOT NULL CHECK (length(color) = 7)";

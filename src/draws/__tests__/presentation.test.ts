@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { assignTeamColor, DEFAULT_DRAW_SETTINGS, describeTeams } from "../drawSettings";
 import { formatLineup } from "../formatLineup";

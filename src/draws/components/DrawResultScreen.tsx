@@ -10,8 +10,9 @@ import {
   Text,
   useActionSheet,
   useToast,
+  useToday,
 } from "@/components/ui";
-import type { CalendarDate } from "@/lib/dates";
+import { formatShortDate, type CalendarDate } from "@/lib/dates";
 import { useServices } from "@/services";
 import { useImageSharing } from "@/sharing";
 
@@ -41,6 +42,7 @@ function DrawResult({
   const { clipboard, playHaptic } = useServices();
   const showActionSheet = useActionSheet();
   const showToast = useToast();
+  const today = useToday();
 
   const selectedPlayer = selection?.draw === draw ? selection.player : null;
   const previousReserves = describePreviousReserves(draw, criteria.recentDraws[0]?.reserveIds ?? []);
@@ -82,9 +84,11 @@ function DrawResult({
     if (await saveTeams()) await action();
   }
 
-  async function copyLineup(): Promise<void> {
-    await clipboard.writeText(formatLineup(draw, groupName));
-    showToast("Teams copied");
+  function copyLineup(): Promise<void> {
+    return clipboard.writeText(formatLineup(draw, groupName)).then(
+      () => showToast("Teams copied"),
+      () => showToast("Couldn’t copy the teams. Try again.", { isError: true }),
+    );
   }
 
   function showMenu(): Promise<void> {
@@ -140,7 +144,7 @@ function DrawResult({
 
   return (
     <DetailScreen
-      title="Teams"
+      title={draw.date === today ? "Teams" : `Teams · ${formatShortDate(draw.date)}`}
       subtitle="Hold a player to swap"
       action={{ icon: "ellipsis-horizontal", label: "More actions", onPress: showMenu }}
       footer={footer}

@@ -10,6 +10,7 @@ import {
   Divider,
   FieldRow,
   ListRow,
+  OtherDayNotice,
   PendingScreen,
   ScrollContent,
   Section,
@@ -88,6 +89,7 @@ function DrawSetupForm({ groupId, groupName, date, onDraw, context }: Props & { 
       }
     >
       <ScrollContent gap={20}>
+        <OtherDayNotice subject="draw" date={date} />
         <Card>
           <ListRow
             title={playerIds.length === 0 ? "Tick the players" : "Players"}

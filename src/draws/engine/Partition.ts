@@ -2,6 +2,11 @@ import { POSITIONS, type Position } from "@/lib/domain";
 
 import type { DrawPlayer } from "./types";
 
+function moveAmount(totals: number[], sourceIndex: number, targetIndex: number, amount: number): void {
+  totals[sourceIndex]! -= amount;
+  totals[targetIndex]! += amount;
+}
+
 /** An assignment of players to teams, with per-team totals kept current. Players are indexes into `players`. */
 export class Partition {
   readonly players: readonly DrawPlayer[];
@@ -33,31 +38,32 @@ export class Partition {
   }
 
   addPlayer(playerIndex: number, teamIndex: number): void {
+    const { skill, isWoman, position } = this.players[playerIndex]!;
     this.teams[teamIndex]!.push(playerIndex);
     this.teamIndexes[playerIndex] = teamIndex;
-    this.updateTotals(playerIndex, teamIndex, 1);
+    this.skillTotals[teamIndex]! += skill;
+    if (isWoman) this.womanCounts[teamIndex]! += 1;
+    if (position) this.positionCounts[position][teamIndex]! += 1;
   }
 
   /** The players must be on different teams. Repeating the call reverts it. */
   swapPlayers(firstIndex: number, secondIndex: number): void {
-    const firstTeamIndex = this.teamIndexes[firstIndex]!;
-    const secondTeamIndex = this.teamIndexes[secondIndex]!;
-    this.replacePlayer(firstTeamIndex, firstIndex, secondIndex);
-    this.replacePlayer(secondTeamIndex, secondIndex, firstIndex);
-  }
+    const { players, teams, teamIndexes, positionCounts } = this;
+    const first = players[firstIndex]!;
+    const second = players[secondIndex]!;
+    const firstTeamIndex = teamIndexes[firstIndex]!;
+    const secondTeamIndex = teamIndexes[secondIndex]!;
+    const firstTeam = teams[firstTeamIndex]!;
+    const secondTeam = teams[secondTeamIndex]!;
+    firstTeam[firstTeam.indexOf(firstIndex)] = secondIndex;
+    secondTeam[secondTeam.indexOf(secondIndex)] = firstIndex;
+    teamIndexes[firstIndex] = secondTeamIndex;
+    teamIndexes[secondIndex] = firstTeamIndex;
 
-  private replacePlayer(teamIndex: number, outgoingIndex: number, incomingIndex: number): void {
-    const team = this.teams[teamIndex]!;
-    team[team.indexOf(outgoingIndex)] = incomingIndex;
-    this.teamIndexes[incomingIndex] = teamIndex;
-    this.updateTotals(outgoingIndex, teamIndex, -1);
-    this.updateTotals(incomingIndex, teamIndex, 1);
-  }
-
-  private updateTotals(playerIndex: number, teamIndex: number, sign: 1 | -1): void {
-    const { skill, isWoman, position } = this.players[playerIndex]!;
-    this.skillTotals[teamIndex]! += sign * skill;
-    if (isWoman) this.womanCounts[teamIndex]! += sign;
-    if (position) this.positionCounts[position][teamIndex]! += sign;
+    moveAmount(this.skillTotals, firstTeamIndex, secondTeamIndex, first.skill - second.skill);
+    if (first.isWoman !== second.isWoman)
+      moveAmount(this.womanCounts, firstTeamIndex, secondTeamIndex, first.isWoman ? 1 : -1);
+    if (first.position) moveAmount(positionCounts[first.position], firstTeamIndex, secondTeamIndex, 1);
+    if (second.position) moveAmount(positionCounts[second.position], secondTeamIndex, firstTeamIndex, 1);
   }
 }

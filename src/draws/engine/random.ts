@@ -1,4 +1,3 @@
-import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { mersenne } from "pure-rand/generator/mersenne";
 
 export type Random = {
@@ -11,7 +10,8 @@ export function createRandom(seed: number): Random {
   // The faster xoroshiro128+ is unsuitable: from a 32-bit seed its lowest bit is biased, and with it the team order.
   const generator = mersenne(seed);
 
-  const getIndex = (count: number): number => uniformInt(generator, 0, count - 1);
+  // The modulo bias is below count / 2^32.
+  const getIndex = (count: number): number => (generator.next() >>> 0) % count;
 
   function shuffle<Item>(items: readonly Item[]): Item[] {
     const result = [...items];

@@ -28,10 +28,11 @@ function isAtLowerBound(ranking: RankingLine[], costs: number[]): boolean {
 }
 
 function applyRandomSwap(partition: Partition, random: Random): Swap {
-  const { teamIndexes } = partition;
+  const { teams, teamIndexes } = partition;
   const firstIndex = random.getIndex(teamIndexes.length);
-  let secondIndex = firstIndex;
-  while (teamIndexes[secondIndex] === teamIndexes[firstIndex]) secondIndex = random.getIndex(teamIndexes.length);
+  const teamOffset = teams.length === 2 ? 1 : 1 + random.getIndex(teams.length - 1);
+  const otherTeam = teams[(teamIndexes[firstIndex]! + teamOffset) % teams.length]!;
+  const secondIndex = otherTeam[random.getIndex(otherTeam.length)]!;
   partition.swapPlayers(firstIndex, secondIndex);
   return { firstIndex, secondIndex };
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildRallies, buildSets } from "@/__tests__/support/builders";
 
@@ -134,7 +134,7 @@ describe("for any sequence of taps and undos", () => {
 
   test("the open score counts the rallies", () => {
     assertForTaps(({ state: { score, rallies } }) => {
-      const countRallies = (side) => rallies.filter((winner) => winner === side).length;
+      const countRallies = (side) => [...rallies].filter((code) => code === EVENTS.addPoint[side]).length;
       expect(score).toEqual({ home: countRallies("home"), away: countRallies("away") });
     });
   });

@@ -17,6 +17,7 @@ export function LiveMatchBanners({ onOpenMatch }: { onOpenMatch(matchId: string)
           <ListRow
             title={`${match.teams.home.name} ${formatScore(countWonSets(match.closedSets))} ${match.teams.away.name}`}
             caption={`${describeMatchStatus(match)} · ${formatScore(match.openSet!)}`}
+            hint="Resumes scoring"
             leading={<LiveDot />}
             trailing={
               <Text variant="label" color="accent">

@@ -24,9 +24,9 @@ import type { Match } from "../types";
 import { getMatchTitle, useMatchActions } from "../useMatchActions";
 import { useScoringActions } from "../useScoringActions";
 import { ResultCard } from "./ResultCard";
+import { LandscapeScoreboard, PortraitScoreboard, type ScoreboardProps } from "./Scoreboards";
 import { WinnerBanner } from "./WinnerBanner";
 import { createResultImage } from "./createResultImage";
-import { LandscapeScoreboard, PortraitScoreboard, type ScoreboardProps } from "./scoreboards";
 
 function FinalScore({ match, actions, menuAction }: ScoreboardProps): ReactElement {
   const { shareImage } = useImageSharing();

@@ -79,7 +79,7 @@ function PasteListForm({
   }
 
   async function pasteClipboard(): Promise<void> {
-    const clipboardText = await clipboard.readText();
+    const clipboardText = await clipboard.readText().catch(() => "");
     if (clipboardText.trim() === "")
       showToast("Nothing to paste. Copy the list in your chat first.", { isError: true });
     else setText(clipboardText);

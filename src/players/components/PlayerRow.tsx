@@ -10,8 +10,10 @@ import { radii, useTheme } from "@/theme";
 import { POSITION_LABELS } from "../positions";
 import type { Player } from "../types";
 import { PositionTag } from "./PositionTag";
-import { SkillStars } from "./skill";
+import { SkillStars } from "./Skill";
 
+/** Leaves rightward swipes to the system's back gesture. */
+const UNREACHABLE_OFFSET = 10_000;
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
 type Props = { player: Player; onEdit(playerId: string): void; onDelete(player: Player): Promise<unknown> };
@@ -35,6 +37,7 @@ export function PlayerRow({ player, onEdit, onDelete }: Props): ReactElement {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      dragOffsetFromLeftEdge={UNREACHABLE_OFFSET}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
       onSwipeableWillOpen={() => void confirmDeletion()}

@@ -9,7 +9,7 @@ import { POSITIONS } from "@/lib/domain";
 import { getNameError } from "../playerInput";
 import { POSITION_CODES, POSITION_LABELS } from "../positions";
 import type { RowEdit, SignUpRow } from "../signUpRows";
-import { SkillInput } from "./skill";
+import { SkillInput } from "./Skill";
 
 const STATUS_LABELS = { confirmed: null, waitlisted: "Waiting list", declined: "Not coming" };
 

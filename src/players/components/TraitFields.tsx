@@ -5,7 +5,7 @@ import { POSITIONS } from "@/lib/domain";
 
 import { POSITION_LABELS } from "../positions";
 import type { PlayerTraits } from "../types";
-import { SkillInput } from "./skill";
+import { SkillInput } from "./Skill";
 
 const SKILL_NAMES = ["Beginner", "Casual", "Solid", "Strong", "Top player"];
 

@@ -18,6 +18,11 @@ function writeCacheFile({ name, mimeType, content }: OutgoingFile): string {
   return file.uri;
 }
 
+function deleteCacheDirectory(directoryName: string): void {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (directory.exists) directory.delete();
+}
+
 export const files: FileService = {
   async shareFile(file) {
     await shareAsync(writeCacheFile(file), { mimeType: file.mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[file.mimeType] });
@@ -41,9 +46,7 @@ export const files: FileService = {
   },
 
   async clearCache() {
-    for (const directoryName of [OUTGOING_DIRECTORY_NAME, PICKED_DIRECTORY_NAME]) {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) directory.delete();
-    }
+    deleteCacheDirectory(OUTGOING_DIRECTORY_NAME);
+    deleteCacheDirectory(PICKED_DIRECTORY_NAME);
   },
 };

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { ActivityIndicator, Dialog as PaperDialog } from "react-native-paper";
+import { ActivityIndicator, Modal } from "react-native-paper";
 
 import { radii, spacing, useTheme } from "@/theme";
 
@@ -15,14 +15,15 @@ type Props = { title: string; onDismiss?(): void; children: ReactNode };
 function Dialog({ title, onDismiss, children }: Props): ReactElement {
   const { colors } = useTheme();
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * spacing.gutter);
-  // A tap outside does not dismiss: it is usually the second half of a double tap on the opening button.
+
   return (
-    <PaperDialog
+    // Paper's Dialog is this Modal plus an icon font that the app does not use.
+    <Modal
       visible
-      dismissable={false}
-      dismissableBackButton={onDismiss !== undefined}
+      dismissable={onDismiss !== undefined}
+      overlayAccessibilityLabel="Dismiss"
       onDismiss={onDismiss}
-      style={[styles.dialog, { width, borderColor: colors.outline }]}
+      contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
       <ScrollView role="alertdialog" aria-label={title} style={styles.scroll} contentContainerStyle={styles.content}>
         <Text variant="sheetTitle" role="heading">
@@ -30,7 +31,7 @@ function Dialog({ title, onDismiss, children }: Props): ReactElement {
         </Text>
         {children}
       </ScrollView>
-    </PaperDialog>
+    </Modal>
   );
 }
 
@@ -95,8 +96,8 @@ export function useDialogs(): Dialogs {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: "center", maxHeight: "90%", marginVertical: 0, borderWidth: 1, borderRadius: radii.panel },
-  scroll: { marginTop: 0, flexGrow: 0 },
+  dialog: { alignSelf: "center", maxHeight: "90%", borderWidth: 1, borderRadius: radii.panel },
+  scroll: { flexGrow: 0 },
   content: { gap: 8, padding: 24 },
   actions: { gap: 8, marginTop: 12 },
   spinner: { marginVertical: 16 },

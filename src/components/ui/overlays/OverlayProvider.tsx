@@ -1,5 +1,5 @@
 import uniqueId from "lodash/uniqueId";
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 /**
@@ -12,7 +12,19 @@ type ShowOverlay = <Result = void>(
 
 type Overlay = { id: string; element: ReactElement };
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 const OverlayContext = createContext<ShowOverlay | null>(null);
+
+/** Covers the screen briefly after it mounts, so that the second half of a double tap reaches nothing. */
+function TouchBlocker(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
 
 // Overlays are ordinary views: iOS cannot present a share sheet or picker while a native modal is closing.
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
@@ -40,6 +52,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       {overlays.map(({ id, element }, index) => (
         <View key={id} collapsable={false} aria-hidden={index < overlays.length - 1} style={StyleSheet.absoluteFill}>
           {element}
+          <TouchBlocker />
         </View>
       ))}
     </OverlayContext>

@@ -1,19 +1,19 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, sizes, spacing, useTheme } from "@/theme";
 
+import { FormScrollView } from "../FormScrollView";
 import { IconButton } from "../IconButton";
+import { layoutStyles, Row, useLayout } from "../Layout";
 import { Text } from "../Text";
-import { layoutStyles, Row, useLayout } from "../layout";
 import { useConfirmDiscard } from "./useDiscardGuard";
 import { useHardwareBack } from "./useHardwareBack";
 
 const ENTER_DURATION_MS = 180;
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const DISMISS_DISTANCE = 40;
 
 type Props = {
@@ -35,14 +35,9 @@ export function Sheet(props: Props): ReactElement {
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
-  const [openTime] = useState(() => performance.now());
 
   async function dismissSheet(): Promise<void> {
     if (!hasUnsavedInput || (await confirmDiscard())) onClose();
-  }
-
-  function handleScrimPress(): void {
-    if (performance.now() - openTime > DOUBLE_TAP_INTERVAL_MS) void dismissSheet();
   }
 
   useHardwareBack(dismissSheet);
@@ -53,13 +48,7 @@ export function Sheet(props: Props): ReactElement {
       entering={FadeIn.duration(ENTER_DURATION_MS)}
       style={[layoutStyles.fill, { backgroundColor: colors.scrim }]}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={handleScrimPress}
-        style={StyleSheet.absoluteFill}
-      />
+      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={dismissSheet} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -91,9 +80,9 @@ export function Sheet(props: Props): ReactElement {
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+            <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}

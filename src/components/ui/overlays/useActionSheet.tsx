@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { spacing } from "@/theme";
 
 import type { IconName } from "../Icon";
-import { IconTile } from "../marks";
-import { ListRow } from "../rows";
+import { IconTile } from "../Marks";
+import { ListRow } from "../Rows";
 import { useOverlay } from "./OverlayProvider";
 import { Sheet } from "./Sheet";
 

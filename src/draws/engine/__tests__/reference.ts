@@ -1,5 +1,5 @@
 // An independent, slow statement of the ranking, and the generators that the property tests share.
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { compareTuples } from "@/lib/compareTuples";
 import { POSITIONS } from "@/lib/domain";
@@ -37,15 +37,13 @@ export function createInputArbitrary({ maxPerTeam = 9, maxPlayerCount = 42, allo
     })
     .chain(({ teamCount, perTeam, seed }) => {
       const maxLength = Math.min(maxPlayerCount, teamCount * perTeam + (allowsReserves ? 6 : 0));
-      return fc
-        .array(traitsArbitrary, { minLength: teamCount * 2, maxLength, size: "max" })
-        .map((traits) => ({
-          teamCount,
-          perTeam,
-          seed,
-          options: ALL_OPTIONS,
-          players: createPlayers(traits.length, (index) => traits[index]),
-        }));
+      return fc.array(traitsArbitrary, { minLength: teamCount * 2, maxLength, size: "max" }).map((traits) => ({
+        teamCount,
+        perTeam,
+        seed,
+        options: ALL_OPTIONS,
+        players: createPlayers(traits.length, (index) => traits[index]),
+      }));
     });
 }
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { drawTeams } from "..";
 import { ALL_OPTIONS, createInputArbitrary, createPlayers, getLineup, getTeams, listSubsets } from "./reference";

@@ -5,10 +5,10 @@ import Animated, { FadeIn, useAnimatedStyle, withTiming } from "react-native-rea
 import { radii, spacing, useTheme, type ColorToken } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { Card, layoutStyles } from "./Layout";
+import { IconTile } from "./Marks";
 import { Text } from "./Text";
 import { Touchable, type PressHandler } from "./Touchable";
-import { Card, layoutStyles } from "./layout";
-import { IconTile } from "./marks";
 
 export const EXPAND_DURATION_MS = 180;
 
@@ -49,12 +49,20 @@ type ListRowProps = RowTextProps & {
   /** Defaults to a chevron. */
   trailing?: ReactNode;
   isExpanded?: boolean;
+  /** Tells screen readers what a press does, where the title does not. */
+  hint?: string;
   style?: StyleProp<ViewStyle>;
 };
 
-export function ListRow({ onPress, leading, trailing, isExpanded, style, ...text }: ListRowProps): ReactElement {
+export function ListRow({ onPress, leading, trailing, isExpanded, hint, style, ...text }: ListRowProps): ReactElement {
   return (
-    <Touchable label={getRowLabel(text)} aria-expanded={isExpanded} onPress={onPress} style={[rowStyles.row, style]}>
+    <Touchable
+      label={getRowLabel(text)}
+      accessibilityHint={hint}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[rowStyles.row, style]}
+    >
       {leading}
       <RowText {...text} />
       {trailing === undefined ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : trailing}
@@ -70,7 +78,7 @@ export function LinkCard({ icon, ...props }: RowTextProps & { icon: IconName; on
   );
 }
 
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useTheme();
   const colorStyle = isChecked
     ? { backgroundColor: colors.primary, borderColor: colors.primary }

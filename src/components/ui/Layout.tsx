@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
+import { Divider as PaperDivider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, sizes, spacing, useTheme } from "@/theme";
@@ -46,6 +47,10 @@ export function Card({ children, isPadded, style }: BoxProps & { isPadded?: bool
       {children}
     </View>
   );
+}
+
+export function Divider(): ReactElement {
+  return <PaperDivider bold />;
 }
 
 type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactNode };

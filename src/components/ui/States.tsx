@@ -8,10 +8,10 @@ import { spacing, useTheme } from "@/theme";
 import { Button } from "./Button";
 import { DetailScreen } from "./DetailScreen";
 import type { IconName } from "./Icon";
+import { Card } from "./Layout";
+import { IconTile, Notice, type Tone } from "./Marks";
 import { ScrollContent } from "./ScrollContent";
 import { Text } from "./Text";
-import { Card } from "./layout";
-import { IconTile, Notice, type Tone } from "./marks";
 
 /** Most queries finish sooner, and a spinner would only flicker. */
 const SPINNER_DELAY_MS = 250;
@@ -55,7 +55,7 @@ function LoadingState(): ReactElement {
   );
 }
 
-export type QueryState = { isError: boolean; refetch(): Promise<unknown> };
+type QueryState = { isError: boolean; refetch(): Promise<unknown> };
 
 type QueryFallbackProps = {
   query: QueryState;
