@@ -22,6 +22,7 @@ module.exports = defineConfig({
   projects: [
     { name: "flows", testMatch: "*.spec.js" },
     { name: "screenshots", testMatch: "screenshots.js" },
+    { name: "taps", testDir: "benchmarks", testMatch: "taps.js" },
   ],
   webServer: {
     command: `npx expo start --go --localhost --port ${PORT}`,

@@ -64,6 +64,11 @@ class Preview {
     await this.page.addInitScript(installFault, [text, mode]);
   }
 
+  /** Breaks a built-in that name searches use, so that the next search throws while rendering. */
+  async injectRenderError() {
+    await this.page.evaluate(() => Reflect.deleteProperty(String.prototype, "normalize"));
+  }
+
   async clearFault() {
     await this.page.evaluate(() => window.clearPreviewFault());
   }

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   useMutation,
   useQueryClient,
   type QueryKey,
@@ -7,8 +8,9 @@ import {
 } from "@tanstack/react-query";
 import difference from "lodash/difference";
 import union from "lodash/union";
+import { useSyncExternalStore } from "react";
 
-import { useDatabaseQuery, useDatabaseWrite, usePagedQuery, useRefreshOnUnmount, type Write } from "@/database";
+import { useDatabaseQuery, useDatabaseWrite, usePagedQuery, type Write } from "@/database";
 import type { SignUpSelection } from "@/players/signUpRows";
 import { useServices } from "@/services";
 
@@ -34,6 +36,17 @@ export function usePresence(key: SessionKey): UseQueryResult<Presence> {
   return useDatabaseQuery(getPresenceKey(key), (sql) => getPresence(sql, key));
 }
 
+/** Follows what `usePresence` has loaded, and re-renders only when this player's tick changes. */
+export function useIsPresent(key: SessionKey, playerId: string): boolean {
+  const queryCache = useQueryClient().getQueryCache();
+  const queryHash = hashKey(getPresenceKey(key));
+  return useSyncExternalStore(
+    (onChange) =>
+      queryCache.subscribe((event) => event.type === "updated" && event.query.queryHash === queryHash && onChange()),
+    () => queryCache.get<Presence>(queryHash)?.state.data?.presentIds.includes(playerId) ?? false,
+  );
+}
+
 export function usePreviousPresence(key: SessionKey): UseQueryResult<Presence> {
   return useDatabaseQuery(["previousPresence", key], (sql) => getPreviousPresence(sql, key));
 }
@@ -52,38 +65,33 @@ export function useAttendeeNames(sessionId: string): UseQueryResult<string[]> {
 
 /**
  * Returns a function that shows a change at once and then stores it. After the last pending write,
- * the presence is read back, which also reverts a failed one. Other queries refresh when the caller unmounts.
+ * the presence is read back, which also reverts a failed one. No other query is refreshed.
  */
-export function useChangePresence(): (key: SessionKey, change: PresenceChange) => void {
+export function useChangePresence(key: SessionKey): (change: PresenceChange) => void {
   const { database } = useServices();
   const queryClient = useQueryClient();
-  const mutationKey = ["changePresence"];
-  useRefreshOnUnmount();
+  const queryKey = getPresenceKey(key);
 
   const { mutate } = useMutation({
-    mutationKey,
-    mutationFn: ([key, change]: [SessionKey, PresenceChange]) =>
-      database.write((sql) => changePresence(sql, key, change)),
-    onSettled: (_result, _error, [key]) => {
-      if (queryClient.isMutating({ mutationKey }) > 1) return;
-      void queryClient.invalidateQueries({ queryKey: getPresenceKey(key) });
+    mutationKey: queryKey,
+    mutationFn: (change: PresenceChange) => database.write((sql) => changePresence(sql, key, change)),
+    onSettled: () => {
+      if (queryClient.isMutating({ mutationKey: queryKey }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey });
       queryClient.removeQueries({ queryKey: ["previousPresence"], type: "inactive" });
     },
     meta: { errorMessage: SAVE_ERROR },
   });
 
-  return (key, change) => {
-    const queryKey = getPresenceKey(key);
+  return (change) => {
+    const { addedIds = [], removedIds = [] } = change;
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<Presence>(
       queryKey,
       (presence) =>
-        presence && {
-          ...presence,
-          presentIds: union(difference(presence.presentIds, change.removedIds ?? []), change.addedIds ?? []).sort(),
-        },
+        presence && { ...presence, presentIds: union(difference(presence.presentIds, removedIds), addedIds).sort() },
     );
-    mutate([key, change]);
+    mutate(change);
   };
 }
 

@@ -14,7 +14,7 @@ import { useServices, type Sql, type WriteMode } from "@/services";
 
 import { PAGE_SIZE, type Page } from "./statements";
 
-export type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
+type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
 export type Write<Arguments extends unknown[], Value = void> = (...args: Arguments) => Promise<WriteResult<Value>>;
 

@@ -1,31 +1,28 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import { CardSegment, CheckRow } from "@/components/ui";
+import { CheckRow } from "@/components/ui";
 import { PositionTag, type Player } from "@/players";
+import { useServices } from "@/services";
 
-type Props = {
-  player: Player;
-  isPresent: boolean;
-  isFirst: boolean;
-  isLast: boolean;
-  onChange(playerId: string, isPresent: boolean): void;
-};
+import { useChangePresence, useIsPresent } from "../hooks";
+import type { SessionKey } from "../types";
 
-export const CheckInRow = memo(function CheckInRow({
-  player,
-  isPresent,
-  isFirst,
-  isLast,
-  onChange,
-}: Props): ReactElement {
+export function CheckInRow({ player, sessionKey }: { player: Player; sessionKey: SessionKey }): ReactElement {
+  const isPresent = useIsPresent(sessionKey, player.id);
+  const changePresence = useChangePresence(sessionKey);
+  const { playHaptic } = useServices();
+
+  function toggleTick(): void {
+    playHaptic("selection");
+    changePresence(isPresent ? { removedIds: [player.id] } : { addedIds: [player.id] });
+  }
+
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <CheckRow
-        title={player.name}
-        isChecked={isPresent}
-        trailing={<PositionTag position={player.position} />}
-        onPress={() => onChange(player.id, !isPresent)}
-      />
-    </CardSegment>
+    <CheckRow
+      title={player.name}
+      isChecked={isPresent}
+      trailing={<PositionTag position={player.position} />}
+      onPress={toggleTick}
+    />
   );
-});
+}

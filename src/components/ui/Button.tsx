@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderWidth: 1,
   },
-  regular: { minHeight: sizes.button, paddingHorizontal: 10, borderRadius: radii.button },
+  regular: { minHeight: sizes.button, paddingHorizontal: 8, borderRadius: radii.button },
   compact: { minHeight: 48, paddingHorizontal: 12, borderRadius: radii.input },
-  pill: { paddingHorizontal: 11, borderRadius: radii.pill },
+  pill: { paddingHorizontal: 13, borderRadius: radii.pill },
 });

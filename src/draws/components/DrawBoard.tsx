@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { layoutStyles, Notice, Row, SectionLabel, Tag, Text, useLayout } from "@/components/ui";
 import { sortByName } from "@/lib/text";
@@ -12,10 +11,9 @@ import { getFairnessFigures, getFairnessNotes } from "../fairness";
 import { getShortNames } from "../shortNames";
 import type { Draw } from "../types";
 import { PlayerTarget, type PlayerInteraction } from "./PlayerTarget";
+import { StaggeredEntry } from "./StaggeredEntry";
 import { TeamCard } from "./TeamCard";
 import { TeamGrid } from "./TeamGrid";
-
-const STAGGER_DELAY_MS = 70;
 
 export function FairnessSummary({ draw, pairRules }: { draw: Draw; pairRules: PairRule[] }): ReactElement {
   return (
@@ -62,20 +60,16 @@ export function DrawBoard({ draw, interaction }: { draw: Draw; interaction: Play
         teams={draw.teams}
         isTwoColumns={isWide}
         renderTeam={(team, teamIndex) => (
-          <Animated.View
-            key={draw.seed}
-            entering={FadeInDown.duration(220).delay(teamIndex * STAGGER_DELAY_MS)}
-            style={layoutStyles.grow}
-          >
+          <StaggeredEntry index={teamIndex} seed={draw.seed} style={[layoutStyles.grow, isWide && styles.wideCard]}>
             <TeamCard team={team} shortNames={shortNames} interaction={interaction} />
-          </Animated.View>
+          </StaggeredEntry>
         )}
       />
       {draw.reserves.length > 0 && (
         <Row isWrapping>
           <SectionLabel title="Reserves" />
-          {sortByName(draw.reserves).map((player) => (
-            <PlayerTarget key={player.id} player={player} location="reserve" interaction={interaction}>
+          {sortByName(draw.reserves).map((player, index) => (
+            <PlayerTarget key={index} player={player} location="reserve" interaction={interaction}>
               <ReserveChip name={shortNames.get(player.id)!} isSelected={player.id === interaction.selectedId} />
             </PlayerTarget>
           ))}
@@ -86,6 +80,7 @@ export function DrawBoard({ draw, interaction }: { draw: Draw; interaction: Play
 }
 
 const styles = StyleSheet.create({
+  wideCard: { minHeight: 340 },
   chip: {
     minHeight: sizes.touchTarget,
     justifyContent: "center",

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import {
   Button,
@@ -26,6 +27,8 @@ import { useLineupChanges } from "../useLineupChanges";
 import { DrawBoard, FairnessSummary } from "./DrawBoard";
 import { createTeamImage } from "./createTeamImage";
 
+const MIN_WIDTH_FOR_FOOTER_ICONS = 390;
+
 type CommonProps = { groupName: string; onPlayTeams(draw: Draw): Promise<void> };
 
 function DrawResult({
@@ -43,6 +46,7 @@ function DrawResult({
   const showActionSheet = useActionSheet();
   const showToast = useToast();
   const today = useToday();
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_FOOTER_ICONS;
 
   const selectedPlayer = selection?.draw === draw ? selection.player : null;
   const previousReserves = describePreviousReserves(draw, criteria.recentDraws[0]?.reserveIds ?? []);
@@ -126,7 +130,13 @@ function DrawResult({
     </Row>
   ) : (
     <Row gap={6} isWrapping>
-      <Button label="Redraw" icon="shuffle" variant="outlined" style={layoutStyles.grow} onPress={redrawTeams} />
+      <Button
+        label="Redraw"
+        icon={hasRoomForIcons ? "shuffle" : undefined}
+        variant="outlined"
+        style={layoutStyles.grow}
+        onPress={redrawTeams}
+      />
       <Button
         label={isSaved ? "Saved" : "Save"}
         variant={isSaved ? "tonal" : "outlined"}
@@ -135,7 +145,7 @@ function DrawResult({
       />
       <Button
         label="Share image"
-        icon="share-outline"
+        icon={hasRoomForIcons ? "share-outline" : undefined}
         style={layoutStyles.grow}
         onPress={() => runAfterSave(() => shareImage(createTeamImage(draw, groupName)))}
       />

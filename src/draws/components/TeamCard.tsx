@@ -38,7 +38,7 @@ export function TeamCard({ team, shortNames, interaction }: Props): ReactElement
     const player = team.players.find(({ courtSlot }) => courtSlot === slot);
     if (!player) return null;
     return (
-      <PlayerTarget key={player.id} player={player} location={team.name} interaction={interaction}>
+      <PlayerTarget player={player} location={team.name} interaction={interaction}>
         <PlayerMarker
           slot={slot}
           teamHex={team.color}
@@ -69,13 +69,8 @@ export function TeamCard({ team, shortNames, interaction }: Props): ReactElement
             <Text variant="section" color="brandAccent">
               Substitutes
             </Text>
-            {substitutes.map((player) => (
-              <PlayerTarget
-                key={player.id}
-                player={player}
-                location={`${team.name} substitute`}
-                interaction={interaction}
-              >
+            {substitutes.map((player, index) => (
+              <PlayerTarget key={index} player={player} location={`${team.name} substitute`} interaction={interaction}>
                 <NameLabel
                   name={shortNames.get(player.id)!}
                   isSelected={player.id === interaction?.selectedId}

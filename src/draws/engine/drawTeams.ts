@@ -21,7 +21,7 @@ export function drawTeams(input: DrawInput): DrawOutput {
     );
   }
 
-  const selectedPlayers = new Set(selectPlayers(availablePlayers, teamCount * perTeam, teamCount, input));
+  const selectedPlayers = new Set(selectPlayers(availablePlayers, teamCount * perTeam, input));
   const players = shuffledPlayers.filter((player) => selectedPlayers.has(player));
   const ranking = createRanking(players, teamCount, input);
   const { partition } = searchPartition({ players, teamCount, options, ranking, random });

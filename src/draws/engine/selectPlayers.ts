@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import { compareTuples } from "@/lib/compareTuples";
 
 import { countUnmetNeeds, getInitialNeeds, subtractPlayers, type Needs } from "./coverage";
-import type { Criteria, DrawPlayer, PairRule, RecentDraw } from "./types";
+import type { DrawInput, DrawPlayer, RecentDraw } from "./types";
 
 /** Stable sort: newcomers and the latest reserves come first, players who have not sat out come last. */
 export function sortByPriority<Player extends DrawPlayer>(
@@ -19,9 +19,9 @@ export function sortByPriority<Player extends DrawPlayer>(
 }
 
 /** Groups players whom "together" rules connect. A cluster takes the priority of its first member. */
-function createClusters(players: DrawPlayer[], pairRules: readonly PairRule[]): DrawPlayer[][] {
+function createClusters(players: DrawPlayer[], togetherPairs: readonly string[][]): DrawPlayer[][] {
   const clusters = players.map((player) => [player]);
-  for (const { playerIds } of pairRules.filter((rule) => rule.type === "together")) {
+  for (const playerIds of togetherPairs) {
     const indexes = playerIds.map((id) => clusters.findIndex((cluster) => cluster.some((player) => player.id === id)));
     const [firstIndex, secondIndex] = [Math.min(...indexes), Math.max(...indexes)];
     if (firstIndex !== -1 && firstIndex !== secondIndex) {
@@ -49,12 +49,16 @@ function getReachableCounts(clusters: DrawPlayer[][], maxCount: number): Set<num
 export function selectPlayers(
   shuffledPlayers: DrawPlayer[],
   slotCount: number,
-  teamCount: number,
-  { options, recentDraws = [], pairRules = [] }: Criteria,
+  { teamCount, options, recentDraws = [], pairRules = [], sittingOutIds = [] }: DrawInput,
 ): DrawPlayer[] {
   if (shuffledPlayers.length <= slotCount) return shuffledPlayers;
 
-  const clusters = createClusters(sortByPriority(shuffledPlayers, recentDraws), pairRules);
+  const togetherPairs = pairRules.filter((rule) => rule.type === "together").map((rule) => rule.playerIds);
+  const partnerIds = togetherPairs.filter((pair) => pair.some((id) => sittingOutIds.includes(id))).flat();
+  // The partners of players who sit out by choice are the first to join them.
+  const clusters = sortBy(createClusters(sortByPriority(shuffledPlayers, recentDraws), togetherPairs), (cluster) =>
+    cluster.some(({ id }) => partnerIds.includes(id)),
+  );
   const reachableCounts = getReachableCounts(clusters, slotCount);
   const selectedPlayers: DrawPlayer[] = [];
   let needs = getInitialNeeds(teamCount, options);

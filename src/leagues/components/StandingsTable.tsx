@@ -17,10 +17,10 @@ const TIE_BREAK_LABELS: Record<NonNullable<StandingsRow["tieBreak"]>, string> = 
 };
 
 const COLUMNS: { title: string; width: number; getValue(row: StandingsRow): number | string }[] = [
-  { title: "P", width: 24, getValue: (row) => row.winCount + row.lossCount },
-  { title: "W", width: 24, getValue: (row) => row.winCount },
-  { title: "L", width: 24, getValue: (row) => row.lossCount },
-  { title: "SETS", width: 54, getValue: (row) => `${row.wonSetCount}:${row.lostSetCount}` },
+  { title: "P", width: 22, getValue: (row) => row.winCount + row.lossCount },
+  { title: "W", width: 22, getValue: (row) => row.winCount },
+  { title: "L", width: 22, getValue: (row) => row.lossCount },
+  { title: "SETS", width: 48, getValue: (row) => `${row.wonSetCount}:${row.lostSetCount}` },
 ];
 
 function RowDetails({ row }: { row: StandingsRow }): ReactElement {
@@ -128,9 +128,9 @@ const styles = StyleSheet.create({
   cells: { flexDirection: "row", alignItems: "center", paddingHorizontal: 14, paddingVertical: 11 },
   teamRow: { borderTopWidth: 1 },
   teamCells: { minHeight: 56 },
-  rank: { minWidth: 22 },
+  rank: { minWidth: 20 },
   number: { flexShrink: 0, textAlign: "right", fontVariant: ["tabular-nums"] },
-  points: { minWidth: 38 },
+  points: { minWidth: 36 },
   tieBreak: { fontSize: 11, lineHeight: 15 },
   details: { gap: 6, paddingLeft: 36, paddingRight: 14, paddingBottom: 14 },
   figure: { justifyContent: "space-between" },

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Card, IconButton, Row, Touchable, useActionSheet } from "@/components/ui";
+import { Card, IconButton, layoutStyles, Row, Tag, Touchable, useActionSheet } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import type { Match } from "../types";
@@ -44,7 +44,10 @@ export function OpenMatchRow({
           onPress={() => onOpenMatch(match.id)}
           style={styles.summary}
         >
-          <ScoreLines match={match} />
+          <View style={layoutStyles.fill}>
+            <ScoreLines match={match} />
+          </View>
+          {match.status === "scheduled" && <Tag label="Score" icon="play" tone="primary" />}
         </Touchable>
         <IconButton icon="ellipsis-vertical" label={`Actions for ${title}`} onPress={showMenu} isPlain />
       </Row>
@@ -54,5 +57,5 @@ export function OpenMatchRow({
 
 const styles = StyleSheet.create({
   row: { paddingRight: 2 },
-  summary: { flex: 1, padding: spacing.card, paddingRight: 2 },
+  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8, padding: spacing.card, paddingRight: 2 },
 });

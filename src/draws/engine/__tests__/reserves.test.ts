@@ -86,6 +86,16 @@ test.each([5, 6, 7])("a together pair among %i players plays or sits out togethe
   );
 });
 
+test("the together partner of a player who sits out by choice takes the remaining reserve spot", () => {
+  const input = {
+    players: createPlayers(6),
+    sittingOutIds: ["p0"],
+    pairRules: [{ playerIds: ["p0", "p1"], type: "together" }],
+  };
+
+  assertForSeeds(input, ({ reserveIds }) => expect(reserveIds.sort()).toEqual(["p0", "p1"]));
+});
+
 test("all slots are filled when only splitting a together pair can fill them", () => {
   const pairRules = [0, 2, 4, 6, 8].map((index) => ({ playerIds: [`p${index}`, `p${index + 1}`], type: "together" }));
 
