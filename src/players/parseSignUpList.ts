@@ -8,6 +8,7 @@ export type SignUpEntry = { name: string; status: SignUpStatus };
 type Section = { status: SignUpStatus; hasHeading: boolean; lines: SignUpLine[] };
 
 const MAX_WORDS_IN_UNMARKED_NAME = 6;
+const SENTENCE_START = /^\S+(?: \p{Ll}+){3}/u;
 const BRACKETED_REMARK = /\([^()]*(?:\)|$)|\[[^[\]]*\]/g;
 const REMARK_SEPARATOR = / [-–—|] |[:=]| (?=\+ ?\d|R?[$€£]|\d+(?:[.,:h]\d| ?[€$£h]))/;
 const STRUCK_TEXT = /(~{1,2}[^~]+~{1,2})/;
@@ -26,10 +27,10 @@ function splitSections(lines: SignUpLine[]): Section[] {
   return hasTitle && !sections[0]!.lines.some((line) => line.kind === "bulleted") ? sections.slice(1) : sections;
 }
 
-/** Whether unnumbered `content` reads as names rather than as a title, a time, a price or a sentence. */
-function isNameText(content: string): boolean {
+/** Whether an unnumbered line reads as names rather than as a title, a time, a price or a sentence. */
+function isNameLine({ kind, content }: SignUpLine): boolean {
   const text = content.replace(BRACKETED_REMARK, "").trim();
-  const [firstName = ""] = text.split(/ [-–—|] /);
+  const [firstName = ""] = text.split(kind === "bulleted" ? / [-–—|] |: / : / [-–—|] /);
   const names = firstName.replace(PAYMENT_SUFFIX, "");
   return (
     !/^\W*\d|\d{3}|\d[/:.,h]\d|\d ?(?:h|[ap]m)\b|[:!?¿¡€$£]|www\./i.test(names) &&
@@ -38,31 +39,33 @@ function isNameText(content: string): boolean {
   );
 }
 
-/** Drops lines such as "12 January" or "18 players", which only look numbered. */
-function dropFalseNumbers(lines: SignUpLine[]): SignUpLine[] {
+/** Drops numbered lines that are not entries: "12 January", "18 players", "1. Bring a white shirt". */
+function dropFalseEntries(lines: SignUpLine[]): SignUpLine[] {
   const [firstNumbered, secondNumbered] = lines.filter((line) => line.kind === "numbered");
   return lines.filter((line) => {
-    if (line.bareNumber === undefined) return true;
-    const continuesWithNextNumber = secondNumbered?.bareNumber === line.bareNumber + 1;
-    const isAboveList = line === firstNumbered && line.bareNumber > 1 && !continuesWithNextNumber;
-    return (
-      !isAboveList &&
-      !LOGISTICS_WORD.test(
-        foldText(line.content.replace(BRACKETED_REMARK, "").split(REMARK_SEPARATOR)[0]!.replace(PAYMENT_SUFFIX, "")),
-      )
-    );
+    const { kind, content, bareNumber } = line;
+    if (kind !== "numbered") return true;
+    const nameText = content
+      .replace(BRACKETED_REMARK, "")
+      .split(REMARK_SEPARATOR)[0]!
+      .trim()
+      .replace(PAYMENT_SUFFIX, "");
+    const isLogistics = LOGISTICS_WORD.test(foldText(nameText));
+    if (bareNumber === undefined) return !isLogistics || !SENTENCE_START.test(nameText);
+    const isAboveList = line === firstNumbered && bareNumber > 1 && secondNumbered?.bareNumber !== bareNumber + 1;
+    return !isAboveList && !isLogistics;
   });
 }
 
 /** In a numbered or bulleted section, an unmarked line counts only directly below an entry. */
 function selectEntryLines(section: Section): SignUpLine[] {
-  const lines = dropFalseNumbers(section.lines);
+  const lines = dropFalseEntries(section.lines);
   const marker = (["numbered", "bulleted"] as const).find((kind) => lines.some((line) => line.kind === kind));
   const entryLines: SignUpLine[] = [];
   lines.forEach((line, index) => {
     const isBelowEntry = index > 0 && entryLines.at(-1) === lines[index - 1] && lines[index - 1]!.kind !== "heading";
     const isCandidate = !marker || line.kind === marker || line.kind === "heading" || isBelowEntry;
-    if (line.kind === "numbered" || (line.kind !== "blank" && isCandidate && isNameText(line.content))) {
+    if (line.kind === "numbered" || (line.kind !== "blank" && isCandidate && isNameLine(line))) {
       entryLines.push(line);
     }
   });

@@ -1,6 +1,6 @@
 import { foldText, normalizeText } from "@/lib/text";
 
-import { findStatus, type SignUpStatus } from "./signUpVocabulary";
+import { findHeadingStatus, type SignUpStatus } from "./signUpVocabulary";
 
 export type SignUpLine = {
   kind: "blank" | "heading" | "numbered" | "bulleted" | "plain";
@@ -44,13 +44,17 @@ function classifyLine(line: string): SignUpLine {
   const strikeMarker = line.match(/^~+(?=\d)/)?.[0] ?? "";
   const unbulleted = line.slice(strikeMarker.length).replace(BULLET_PREFIX, "");
   const numberPrefix = (unbulleted.match(NUMBER_PREFIX) ?? unbulleted.match(LETTER_PREFIX))?.[0];
+  // Numbering that runs on may include the heading: "13. Waiting list".
+  if (numberPrefix && findHeadingStatus(foldText(unbulleted.slice(numberPrefix.length))) === "waitlisted") {
+    return { kind: "heading", content: "", status: "waitlisted" };
+  }
   if (numberPrefix) {
     const bareNumber = /^\d+ $/.test(numberPrefix) ? Number(numberPrefix) : undefined;
     return { kind: "numbered", content: strikeMarker + unbulleted.slice(numberPrefix.length), bareNumber };
   }
 
-  const [label = "", ...remainder] = unbulleted.split(":");
-  const status = findStatus(foldText(label.replace(/\([^()]*\)/g, "")));
+  const [label = "", ...remainder] = unbulleted.replace(/\([^()]*\)/g, "").split(/:| [-–—] /);
+  const status = findHeadingStatus(foldText(label));
   if (status) return { kind: "heading", content: remainder.join(":"), status };
   return { kind: unbulleted === line ? "plain" : "bulleted", content: unbulleted };
 }

@@ -42,14 +42,23 @@ export function findStatus(foldedText: string): SignUpStatus | null {
   return STATUS_PATTERNS.find(([, pattern]) => pattern.test(phrase))?.[0] ?? null;
 }
 
-/** Words of titles and logistics. Words that are also given names, such as May or Domingo, are left out. */
+const WAITLIST_HEADING = /^\W*(?:wait(?:ing)? ?list|lista de espera|suplentes)\b\D*$/;
+const HEADING_SUBJECT = /^\W*(?:(?:people|players|those) who(?: are)?|quem(?: esta)?|estao|estan|quienes|los que) /;
+
+/** Like `findStatus`, but a heading may say more: "Waitlist below this line", "People who can't come". */
+export function findHeadingStatus(foldedText: string): SignUpStatus | null {
+  return WAITLIST_HEADING.test(foldedText) ? "waitlisted" : findStatus(foldedText.replace(HEADING_SUBJECT, ""));
+}
+
+/** Words of titles and logistics. Given names, such as May or Domingo, are left out; surnames count only as the first word. */
 export const LOGISTICS_WORD = new RegExp(
   `\\b(?:${[
     "volley(?:ball|bol)?|volei(?:bol)?|voley|voleyplaya|training|treino|entreno|game|match|jogo|partido|pelada|list|lista|sign ?ups?",
     "(?:mon|tues|wednes|thurs|fri|satur|sun)day|tonight|tomorrow|segunda|terca|quarta|quinta|sexta|sabado|amanha",
     "lunes|martes|miercoles|jueves|viernes|manana",
-    "pay|payment|price|cost|cash|each|euros?|dollars|reais|pesos|pix|mb ?way|bizum|venmo|paypal|iban|pagar|pagamento|valor|precio|preco",
-    "gym|court|quadra|ginasio|pavilhao|pabellon|cancha|pista|polideportivo|address|horario|pm|horas",
+    "^(?:court|cash|price|team|time|equipe|equipo|where|when|date|location|local|onde|data|hora|donde|lugar|fecha)",
+    "pay|payment|cost|each|euros?|dollars|reais|pesos|pix|mb ?way|bizum|venmo|paypal|iban|pagar|pagamento|valor|precio|preco",
+    "gym|quadra|ginasio|pavilhao|pabellon|cancha|pista|polideportivo|address|horario|pm|horas",
     "players|spots|jogadores|vagas|jugadores|plazas|bring|please|thanks|everyone|trazer|tragam|traer|traigan|favor|obrigad[oa]|gracias",
     "pessoal|galera|see you",
   ].join("|")})\\b`,

@@ -41,6 +41,9 @@ test.each([
   ["a name added without its number", "1. Ana\nBen"],
   ["copied chat messages", "[12/01/27, 19:02] Carla: 1. Ana\n2. Ben"],
   ["spreadsheet columns", "1\tAna\t4\tSetter\n2\tBen\t3\tLibero"],
+  ["bullets with remarks", "• Where: Town hall\n• Ana – setter\n• Ben: libero"],
+  ["team headings", "Team A\n1. Ana\nTeam B\n1. Ben"],
+  ["numbered rules below the list", "1. Ana\n2. Ben\n\nRules:\n1. Bring a white shirt"],
   ["role headings", "Setters:\n1. Ana\n\nLiberos:\n1. Ben"],
 ])("reads %s", (_title, text) => {
   expect(summarizeList(text)).toBe("Ana, Ben");
@@ -54,23 +57,39 @@ test.each([
   "Lista de espera",
   "Suplentes:",
   "En espera",
+  "2. WAITING LIST",
+  "Waitlist below this line",
 ])("%s starts the waiting list", (heading) => {
   expect(summarizeList(`1. Ana\n${heading}\nBen`)).toBe("Ana, Ben (waitlisted)");
 });
 
-test.each(["Out", "Can’t make it:", "Not coming", "FORA", "Não vão:", "Ausentes", "Bajas", "No pueden"])(
-  "%s starts the declined names",
-  (heading) => {
-    expect(summarizeList(`1. Ana\n\n${heading}\n- Ben`)).toBe("Ana, Ben (declined)");
-  },
-);
+test.each([
+  "Out",
+  "Can’t make it:",
+  "Not coming",
+  "FORA",
+  "Não vão:",
+  "Ausentes",
+  "Bajas",
+  "No pueden",
+  "People who can’t come",
+  "Estão fora",
+])("%s starts the declined names", (heading) => {
+  expect(summarizeList(`1. Ana\n\n${heading}\n- Ben`)).toBe("Ana, Ben (declined)");
+});
 
-test.each(["2. ~Ben~", "~2. Ben~", "2. ~~Ben~~ 🤕", "2. B̶e̶n̶", "2. Ben (out)", "2. Ben - não vai", "Out: Ben"])(
-  "%s is declined",
-  (line) => {
-    expect(summarizeList(`1. Ana\n${line}`)).toBe("Ana, Ben (declined)");
-  },
-);
+test.each([
+  "2. ~Ben~",
+  "~2. Ben~",
+  "2. ~~Ben~~ 🤕",
+  "2. B̶e̶n̶",
+  "2. Ben (out)",
+  "2. Ben - não vai",
+  "Out: Ben",
+  "Out - Ben",
+])("%s is declined", (line) => {
+  expect(summarizeList(`1. Ana\n${line}`)).toBe("Ana, Ben (declined)");
+});
 
 test("a replacement beside a struck name is confirmed", () => {
   expect(summarizeList("1. ~Ana~ Ben")).toBe("Ana (declined), Ben");
@@ -88,6 +107,10 @@ test.each([
   "محمد علی",
 ])("%s is kept whole", (name) => {
   expect(summarizeList(`1. ${name}\n2. Ben`)).toBe(`${name}, Ben`);
+});
+
+test("a surname that is also a logistics word is kept", () => {
+  expect(summarizeList("Ana Court\nBen Price")).toBe("Ana Court, Ben Price");
 });
 
 test("an initial at the start of a plain line is not a list number", () => {
