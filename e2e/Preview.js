@@ -40,6 +40,11 @@ class Preview {
     await this.getControl(name).last().scrollIntoViewIfNeeded();
   }
 
+  /** Scrolls the list under the last tap. */
+  async scrollToTop() {
+    await this.page.mouse.wheel(0, -10_000);
+  }
+
   /** Taps `names` and returns the file that the share sheet's stand-in downloads. */
   async tapAndDownload(...names) {
     const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(...names)]);

@@ -66,7 +66,7 @@ async function visitDraw(preview, inspect) {
   await preview.tap("Done", "Add player");
   await inspect("new-player");
   await preview.tap("Close", "All", "Gus Lima", "Dev Patel", "Tomás Vidal", "Ben Walsh");
-  await preview.scrollTo("Paste list");
+  await preview.scrollToTop();
   await inspect("check-in");
   await preview.tap(/^Confirm/);
   await inspect("setup");
@@ -96,7 +96,7 @@ async function visitGameNight(preview, inspect) {
   await preview.tap(/^Tuesday/, /^Ana Souza/, "Together with…", "Luca Conti", "Save", "Draw teams", "Change date");
   await preview.page.getByLabel("Date", { exact: true }).fill("2030-01-08");
   await preview.tap("Done", "Ana Souza", "Ben Okafor", "Dev Patel", "Gus Lima", "Kim Lee", "Luca Conti");
-  await preview.scrollTo("Paste list");
+  await preview.scrollToTop();
   await inspect("other-day");
   await preview.tap(/^Confirm/, "Draw");
   await inspect("costly-rule");
