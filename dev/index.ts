@@ -8,7 +8,7 @@ import { openBrowserConnection } from "./preview/browserDatabase";
 import { browserServices } from "./preview/browserServices";
 import { loadSampleClub } from "./sample-data/sampleClub";
 import { createFakeCrashReporter } from "./stand-ins/fakeCrashReporter";
-import { withFaults, type Faults } from "./stand-ins/faults";
+import { interceptConnection, type Faults } from "./stand-ins/faults";
 
 declare global {
   interface Window {
@@ -19,7 +19,7 @@ declare global {
 
 const faults = (window.previewFaults ??= {});
 const database = createDatabase({
-  openConnection: async () => withFaults(await openBrowserConnection(), faults),
+  openConnection: async () => interceptConnection(await openBrowserConnection(), faults),
   createId: () => crypto.randomUUID(),
 });
 const services = { ...browserServices, database, crashReporter: createFakeCrashReporter() };

@@ -7,7 +7,7 @@ class Preview {
     this.page = page;
   }
 
-  async open(query = "") {
+  async openPage(query = "") {
     await this.page.goto(`/preview.html${query}`);
     await this.page.getByText("Evenside", { exact: true }).waitFor({ timeout: 60_000 });
   }
@@ -24,19 +24,19 @@ class Preview {
   }
 
   /** Taps each control in turn. */
-  async tap(...names) {
+  async tapControls(...names) {
     for (const name of names) await this.getControl(name).first().click();
   }
 
-  async longPress(name) {
+  async longPressControl(name) {
     await this.getControl(name).first().click({ delay: 600 });
   }
 
-  async fill(name, text) {
+  async fillField(name, text) {
     await this.page.getByRole("textbox", { name, exact: true }).fill(text);
   }
 
-  async scrollTo(name) {
+  async scrollToControl(name) {
     await this.getControl(name).last().scrollIntoViewIfNeeded();
   }
 
@@ -47,12 +47,12 @@ class Preview {
 
   /** Taps `names` and returns the file that the share sheet's stand-in downloads. */
   async tapAndDownload(...names) {
-    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(...names)]);
+    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tapControls(...names)]);
     return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
   }
 
   async importFile({ name, buffer }) {
-    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap(/^Import backup/)]);
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tapControls(/^Import backup/)]);
     await chooser.setFiles({ name, buffer, mimeType: "application/octet-stream" });
   }
 

@@ -2,8 +2,8 @@ const { expect, test } = require("./Preview");
 
 test("a double tap on Erase all data cannot reach the confirming button", async ({ preview, page }) => {
   await page.clock.install();
-  await preview.open("?sample");
-  await preview.tap("Settings");
+  await preview.openPage("?sample");
+  await preview.tapControls("Settings");
   await preview.getControl("Erase all data").waitFor();
   const isConfirmationReachable = () =>
     preview.getControl("Erase everything").evaluate((button) => {
@@ -12,7 +12,7 @@ test("a double tap on Erase all data cannot reach the confirming button", async 
     });
 
   await page.clock.pauseAt(Date.now() + 60_000);
-  await preview.tap("Erase all data");
+  await preview.tapControls("Erase all data");
   await page.clock.runFor(200);
   expect(await isConfirmationReachable()).toBe(false);
 
@@ -22,16 +22,16 @@ test("a double tap on Erase all data cannot reach the confirming button", async 
 
 test("an exported file restores everything after erasing and reloading", async ({ preview }) => {
   const readTables = ({ buffer }) => ({ ...JSON.parse(buffer).tables, settings: null });
-  await preview.open("?sample");
+  await preview.openPage("?sample");
   const backup = await preview.tapAndDownload("Settings", /^Export backup/);
-  await preview.tap("Erase all data", "Erase everything");
+  await preview.tapControls("Erase all data", "Erase everything");
   await expect(preview.getText("All data erased")).toBeVisible();
-  await preview.open();
+  await preview.openPage();
   await expect(preview.getText("Create your first group")).toBeVisible();
 
-  await preview.tap("Settings");
+  await preview.tapControls("Settings");
   await preview.importFile({ name: "DOC-20270112-WA0001", buffer: backup.buffer });
-  await preview.tap("Replace my data", "Groups");
+  await preview.tapControls("Replace my data", "Groups");
 
   await expect(preview.getControl(/^Tuesday, 18 players/)).toBeVisible();
   expect(readTables(await preview.tapAndDownload("Settings", /^Export backup/))).toEqual(readTables(backup));

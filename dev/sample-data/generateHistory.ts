@@ -45,18 +45,21 @@ export async function generateGroup(sql: Sql, plan: GroupPlan, random: Random): 
   const groupId = await createGroup(sql, name);
   const allIds = await createPlayers(sql, groupId, plan.players);
   const createdAt = toLocalDate(addDays(getToday(), -sessionCount * intervalDays)).toISOString();
-  await sql.run("UPDATE players SET createdAt = ? WHERE groupId = ?", [createdAt, groupId]);
+  await sql.runStatement("UPDATE players SET createdAt = ? WHERE groupId = ?", [createdAt, groupId]);
 
   const { players } = await getRoster(sql, groupId);
   const settings = { ...DEFAULT_DRAW_SETTINGS, teamCount, perTeam };
   await saveDrawSettings(sql, groupId, settings);
   for (const intervalCount of range(sessionCount, 0, -1)) {
     const date = addDays(getToday(), -intervalCount * intervalDays);
-    const playerIds = random.shuffle(allIds).slice(0, minTurnout + random.getIndex(4));
+    const playerIds = random.shuffleItems(allIds).slice(0, minTurnout + random.getIndex(4));
     await changePresence(sql, { owner: { type: "group", id: groupId }, date }, { addedIds: playerIds });
     const request = { groupId, date, settings, playerIds, sittingOutIds: [], seed: random.getIndex(2 ** 31) };
     const drawId = await saveDraw(sql, createDraw(request, players, {}), null);
-    await sql.run("UPDATE draws SET createdAt = ? WHERE id = ?", [new Date(`${date}T19:30`).toISOString(), drawId]);
+    await sql.runStatement("UPDATE draws SET createdAt = ? WHERE id = ?", [
+      new Date(`${date}T19:30`).toISOString(),
+      drawId,
+    ]);
   }
   return groupId;
 }

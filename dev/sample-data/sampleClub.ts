@@ -83,7 +83,7 @@ async function loadLongNameClub(sql: Sql): Promise<void> {
     { name, players: LONG_NAME_PLAYERS, sessionCount: 12, intervalDays: 7, minTurnout: 37, teamCount: 4, perTeam: 9 },
     random,
   );
-  await sql.run("UPDATE groups SET createdAt = (SELECT min(createdAt) FROM players)");
+  await sql.runStatement("UPDATE groups SET createdAt = (SELECT min(createdAt) FROM players)");
   const teamNames = times(6, (index) => `Wolfenbüttel Wanderers Mixed ${index + 1}`);
   await generateLeague(
     sql,

@@ -3,7 +3,7 @@ import type { SqliteConnection } from "@/services";
 /** Called before each statement. It rejects to fail the statement, or stays pending to delay it. */
 export type Faults = { interceptStatement?(statement: string): Promise<void> | void };
 
-export function withFaults(connection: SqliteConnection, faults: Faults): SqliteConnection {
+export function interceptConnection(connection: SqliteConnection, faults: Faults): SqliteConnection {
   async function runIntercepted<Result>(statement: string, execute: () => Promise<Result>): Promise<Result> {
     await faults.interceptStatement?.(statement);
     return execute();

@@ -1,69 +1,69 @@
 const { visitLandscape } = require("./leagues");
 
-async function visitSettings(preview, inspect) {
-  await preview.open("?sample");
-  await preview.tap("Settings");
-  await inspect("settings");
+async function visitSettings(preview, inspectState) {
+  await preview.openPage("?sample");
+  await preview.tapControls("Settings");
+  await inspectState("settings");
   const backup = await preview.tapAndDownload(/^Export backup/);
   await preview.importFile({ ...backup, buffer: backup.buffer.subarray(0, 500) });
-  await inspect("refusal");
-  await preview.tap("OK");
+  await inspectState("refusal");
+  await preview.tapControls("OK");
   await preview.importFile(backup);
-  await inspect("import-preview");
+  await inspectState("import-preview");
   await preview.injectFault("DELETE", "hang");
-  await preview.tap("Replace my data");
-  await inspect("progress");
+  await preview.tapControls("Replace my data");
+  await inspectState("progress");
   await preview.clearFault();
-  await preview.scrollTo(/^Undo import/);
-  await inspect("imported");
-  await preview.tap(/^Undo import/);
-  await inspect("undo-import");
-  await preview.tap("Cancel", "Erase all data");
-  await inspect("erase");
+  await preview.scrollToControl(/^Undo import/);
+  await inspectState("imported");
+  await preview.tapControls(/^Undo import/);
+  await inspectState("undo-import");
+  await preview.tapControls("Cancel", "Erase all data");
+  await inspectState("erase");
 }
 
-async function visitFailures(preview, inspect) {
-  await preview.open("?sample");
+async function visitFailures(preview, inspectState) {
+  await preview.openPage("?sample");
   await preview.injectFault("FROM pairRules", "hang");
-  await preview.tap(/^Tuesday/);
-  await inspect("loading");
+  await preview.tapControls(/^Tuesday/);
+  await inspectState("loading");
   await preview.clearFault();
   await preview.injectFault("FROM draws WHERE groupId = ? ORDER", "fail");
-  await preview.tap("History");
-  await inspect("load-error");
+  await preview.tapControls("History");
+  await inspectState("load-error");
   await preview.injectFault("UPDATE", "fail");
-  await preview.tap("Players", /^Ana Souza/, "Save");
-  await inspect("save-error");
-  await preview.tap("Back");
+  await preview.tapControls("Players", /^Ana Souza/, "Save");
+  await inspectState("save-error");
+  await preview.tapControls("Back");
   await preview.injectRenderError();
-  await preview.fill("Search", "Ana");
-  await inspect("crash");
+  await preview.fillField("Search", "Ana");
+  await inspectState("crash");
   await preview.injectStartupFault("sqlite_schema", "fail");
-  await preview.open();
-  await inspect("database-error");
+  await preview.openPage();
+  await inspectState("database-error");
 }
 
-async function visitLongNames(preview, inspect) {
-  await preview.open("?sample=long");
-  await inspect("groups");
-  await preview.tap(/^Wednesday/);
-  await inspect("players");
-  await preview.tap("Draw teams", "All");
-  await inspect("check-in");
-  await preview.tap(/^Confirm/);
-  await inspect("setup");
-  await preview.tap("Draw");
-  await inspect("result");
-  await inspect("team-image", await preview.tapAndDownload("Share image"));
-  await preview.tap("Back", "Back", "Back", "Back", "Leagues", /^Metropolitan/);
-  await inspect("matches");
-  await preview.tap("Standings");
-  await inspect("standings");
-  await preview.tap("History", /Final$/);
-  await inspect("history");
-  await preview.tap("Matches", /Live · set 3/);
-  await inspect("scoring");
-  await visitLandscape(preview, inspect);
+async function visitLongNames(preview, inspectState) {
+  await preview.openPage("?sample=long");
+  await inspectState("groups");
+  await preview.tapControls(/^Wednesday/);
+  await inspectState("players");
+  await preview.tapControls("Draw teams", "All");
+  await inspectState("check-in");
+  await preview.tapControls(/^Confirm/);
+  await inspectState("setup");
+  await preview.tapControls("Draw");
+  await inspectState("result");
+  await inspectState("team-image", await preview.tapAndDownload("Share image"));
+  await preview.tapControls("Back", "Back", "Back", "Back", "Leagues", /^Metropolitan/);
+  await inspectState("matches");
+  await preview.tapControls("Standings");
+  await inspectState("standings");
+  await preview.tapControls("History", /Final$/);
+  await inspectState("history");
+  await preview.tapControls("Matches", /Live · set 3/);
+  await inspectState("scoring");
+  await visitLandscape(preview, inspectState);
 }
 
 module.exports = { visitSettings, visitFailures, visitLongNames };

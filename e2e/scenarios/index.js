@@ -1,4 +1,4 @@
-// Each scenario visits screens, sheets, dialogs and states, and calls `inspect(name, image?)` at each.
+// Each scenario visits screens, sheets, dialogs and states, and calls `inspectState(name, image?)` at each.
 // The screenshots and the accessibility checks share them.
 const { visitFailures, visitLongNames, visitSettings } = require("./app");
 const { visitDraw, visitEmptyGroups, visitGameNight, visitGroup } = require("./groups");

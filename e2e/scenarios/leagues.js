@@ -1,84 +1,84 @@
-async function visitEmptyLeagues(preview, inspect) {
-  await preview.open();
-  await preview.tap("Leagues");
-  await inspect("leagues");
-  await preview.tap("New league");
-  await inspect("league-form");
-  await preview.fill("League name", "Winter league");
-  await preview.tap("Create league");
-  await inspect("matches");
+async function visitEmptyLeagues(preview, inspectState) {
+  await preview.openPage();
+  await preview.tapControls("Leagues");
+  await inspectState("leagues");
+  await preview.tapControls("New league");
+  await inspectState("league-form");
+  await preview.fillField("League name", "Winter league");
+  await preview.tapControls("Create league");
+  await inspectState("matches");
   for (const tab of ["Standings", "Attendance", "History"]) {
-    await preview.tap(tab);
-    await inspect(tab.toLowerCase());
+    await preview.tapControls(tab);
+    await inspectState(tab.toLowerCase());
   }
-  await preview.tap("Add teams");
-  await inspect("teams");
-  await preview.tap("Add team");
-  await inspect("team-sheet");
+  await preview.tapControls("Add teams");
+  await inspectState("teams");
+  await preview.tapControls("Add team");
+  await inspectState("team-sheet");
 }
 
-async function visitLeague(preview, inspect) {
-  await preview.open("?sample");
-  await preview.tap("Leagues");
-  await inspect("leagues");
-  await preview.tap(/^Winter league/);
-  await inspect("matches");
-  await preview.tap(/^Actions for/);
-  await inspect("match-menu");
-  await preview.tap(/^Enter result/, "Save result");
-  await inspect("result-sheet");
-  await preview.tap("Close", "New match");
-  await inspect("match-sheet");
-  await preview.tap("Close", "Standings");
-  await inspect("standings");
-  await preview.tap(/^2\. /);
-  await inspect("standings-expanded");
-  await inspect("table-image", await preview.tapAndDownload("Share table"));
-  await preview.tap("History", /Final$/);
-  await inspect("history");
-  await inspect("result-image", await preview.tapAndDownload("Share"));
-  await preview.tap("More actions");
-  await inspect("menu");
-  await preview.tap("Generate fixtures");
-  await inspect("fixtures");
-  await preview.tap("Close", "More actions", /^Teams/);
-  await inspect("teams");
-  await preview.tap(/^Spikers/);
-  await inspect("edit-team");
-  await preview.tap("Delete");
-  await inspect("team-has-matches");
-  await preview.tap("OK", "Close", "Back", "More actions", /^Edit league/, "None");
-  await inspect("edit-league");
-  await preview.tap("Save", "Attendance", "Link a group");
-  await inspect("link-group");
-  await preview.tap("Close", "More actions", "Delete league");
-  await inspect("delete-league");
+async function visitLeague(preview, inspectState) {
+  await preview.openPage("?sample");
+  await preview.tapControls("Leagues");
+  await inspectState("leagues");
+  await preview.tapControls(/^Winter league/);
+  await inspectState("matches");
+  await preview.tapControls(/^Actions for/);
+  await inspectState("match-menu");
+  await preview.tapControls(/^Enter result/, "Save result");
+  await inspectState("result-sheet");
+  await preview.tapControls("Close", "New match");
+  await inspectState("match-sheet");
+  await preview.tapControls("Close", "Standings");
+  await inspectState("standings");
+  await preview.tapControls(/^2\. /);
+  await inspectState("standings-expanded");
+  await inspectState("table-image", await preview.tapAndDownload("Share table"));
+  await preview.tapControls("History", /Final$/);
+  await inspectState("history");
+  await inspectState("result-image", await preview.tapAndDownload("Share"));
+  await preview.tapControls("More actions");
+  await inspectState("menu");
+  await preview.tapControls("Generate fixtures");
+  await inspectState("fixtures");
+  await preview.tapControls("Close", "More actions", /^Teams/);
+  await inspectState("teams");
+  await preview.tapControls(/^Spikers/);
+  await inspectState("edit-team");
+  await preview.tapControls("Delete");
+  await inspectState("team-has-matches");
+  await preview.tapControls("OK", "Close", "Back", "More actions", /^Edit league/, "None");
+  await inspectState("edit-league");
+  await preview.tapControls("Save", "Attendance", "Link a group");
+  await inspectState("link-group");
+  await preview.tapControls("Close", "More actions", "Delete league");
+  await inspectState("delete-league");
 }
 
-async function visitLandscape(preview, inspect) {
+async function visitLandscape(preview, inspectState) {
   const { width, height } = preview.page.viewportSize();
   await preview.page.setViewportSize({ width: height, height: width });
-  await inspect("landscape");
+  await inspectState("landscape");
   await preview.page.setViewportSize({ width, height });
 }
 
-async function visitScoring(preview, inspect) {
-  await preview.open("?sample");
-  await preview.tap(/Live · set 3/);
-  await inspect("live");
-  await visitLandscape(preview, inspect);
-  await preview.tap("End set");
-  await inspect("set-warning");
-  await preview.tap("Keep playing", "Finish match");
-  await inspect("level-sets");
-  await preview.tap("OK", /^Point for/);
-  await inspect("set-won");
-  await preview.tap("End set", /serves first$/);
-  await inspect("new-set");
-  await preview.tap("More actions", "Forfeit");
-  await inspect("forfeit");
-  await preview.tap(/forfeits$/);
-  await inspect("final");
+async function visitScoring(preview, inspectState) {
+  await preview.openPage("?sample");
+  await preview.tapControls(/Live · set 3/);
+  await inspectState("live");
+  await visitLandscape(preview, inspectState);
+  await preview.tapControls("End set");
+  await inspectState("set-warning");
+  await preview.tapControls("Keep playing", "Finish match");
+  await inspectState("level-sets");
+  await preview.tapControls("OK", /^Point for/);
+  await inspectState("set-won");
+  await preview.tapControls("End set", /serves first$/);
+  await inspectState("new-set");
+  await preview.tapControls("More actions", "Forfeit");
+  await inspectState("forfeit");
+  await preview.tapControls(/forfeits$/);
+  await inspectState("final");
 }
 
 module.exports = { visitEmptyLeagues, visitLeague, visitLandscape, visitScoring };

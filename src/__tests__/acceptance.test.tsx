@@ -5,7 +5,15 @@ import { darkColors } from "@/theme/colors";
 
 import { buildPlayers, buildRallies, insertDraw, insertGroup, insertLeague, NAMES } from "./support/builders";
 import { readTables } from "./support/database";
-import { completeCapture, drawEveryone, getLabels, getTeamNames, launchApp, tap, type } from "./support/renderApp";
+import {
+  completeCapture,
+  drawEveryone,
+  getLabels,
+  getTeamNames,
+  launchApp,
+  tapControls,
+  typeText,
+} from "./support/renderApp";
 
 test("1. Start: a fresh install shows the empty Groups list with a create button", async () => {
   await launchApp();
@@ -17,14 +25,14 @@ test("1. Start: a fresh install shows the empty Groups list with a create button
 test("2. Create a group: its card shows the 12 players added", async () => {
   await launchApp();
 
-  await tap("New group");
-  await type("Group name", "Tuesday");
-  await tap("Create group", "Add player");
+  await tapControls("New group");
+  await typeText("Group name", "Tuesday");
+  await tapControls("Create group", "Add player");
   for (const name of NAMES.slice(0, 12)) {
-    await type("Name", name);
-    await tap("Save and add another");
+    await typeText("Name", name);
+    await tapControls("Save and add another");
   }
-  await tap("Back", "Back");
+  await tapControls("Back", "Back");
 
   expect(screen.getByLabelText("Tuesday, 12 players · No draws yet")).toBeOnTheScreen();
 });
@@ -69,7 +77,7 @@ test("5. Position spread: each team has one setter, at slot 1", async () => {
 test("6. Team count limit: the control stops at 4", async () => {
   await launchApp((sql) => insertGroup(sql, buildPlayers(12)));
 
-  await tap(/^Tuesday/, "Draw teams", "All", /^Confirm/, "More teams", "More teams", "More teams");
+  await tapControls(/^Tuesday/, "Draw teams", "All", /^Confirm/, "More teams", "More teams", "More teams");
 
   expect(screen.getByText("12 players: 4 teams of 3")).toBeOnTheScreen();
   expect(screen.getByLabelText("More teams")).toBeDisabled();
@@ -78,7 +86,7 @@ test("6. Team count limit: the control stops at 4", async () => {
 test("7. Share image: the share sheet opens with a PNG of the team colors and names", async () => {
   const app = await launchApp(async (sql) => insertDraw(sql, await insertGroup(sql, buildPlayers(12))));
 
-  await tap(/^Tuesday/, "History", /2 teams/, "Open", "Share image");
+  await tapControls(/^Tuesday/, "History", /2 teams/, "Open", "Share image");
   const canvas = screen.getByTestId("capture-content", { includeHiddenElements: true });
   const styles = JSON.stringify(canvas.findAll((node) => node.type === "View").map((node) => node.props.style));
   await completeCapture();
@@ -98,16 +106,16 @@ test("8. Finish a match: the winner gets 3 points and the history lists the sets
     [25, 22],
   ];
 
-  await tap("Leagues", /^Winter league/, "New match", "Start scoring");
+  await tapControls("Leagues", /^Winter league/, "New match", "Start scoring");
   for (const [home, away] of sets) {
-    await tap(...Array(home).fill(/^Point for Spikers/), ...Array(away).fill(/^Point for Net Gain/), "End set");
+    await tapControls(...Array(home).fill(/^Point for Spikers/), ...Array(away).fill(/^Point for Net Gain/), "End set");
   }
   expect(screen.getByText("Spikers won")).toBeOnTheScreen();
 
-  await tap("Done", "Standings");
+  await tapControls("Done", "Standings");
   expect(screen.getByLabelText(/^1\. Spikers, 3 points/)).toBeOnTheScreen();
 
-  await tap("History", /^Spikers 3–1 Net Gain/);
+  await tapControls("History", /^Spikers 3–1 Net Gain/);
   const shownPoints = screen.getAllByText(/^\d\d$/).map((text) => Number(text.children[0]));
   expect(shownPoints).toEqual([...sets.map(([home]) => home), ...sets.map(([, away]) => away)]);
 });
@@ -115,7 +123,7 @@ test("8. Finish a match: the winner gets 3 points and the history lists the sets
 test("9. Deuce: ending a set at 25–24 warns that a 2-point lead is needed", async () => {
   await launchApp((sql) => insertLeague(sql, { eventLog: buildRallies(24, 24) }));
 
-  await tap(/Live · set 1/, /^Point for Spikers/, "End set");
+  await tapControls(/Live · set 1/, /^Point for Spikers/, "End set");
 
   expect(screen.getByText(/At 25–24, a 2-point lead is needed/)).toBeOnTheScreen();
 });
@@ -123,12 +131,12 @@ test("9. Deuce: ending a set at 25–24 warns that a 2-point lead is needed", as
 test("10. Attendance: only the 8 checked in are offered, and the session shows 8 present", async () => {
   await launchApp((sql) => insertGroup(sql, buildPlayers(10)));
 
-  await tap(/^Tuesday/, "Draw teams", ...NAMES.slice(0, 8), "Confirm 8 players", /^Players, /);
+  await tapControls(/^Tuesday/, "Draw teams", ...NAMES.slice(0, 8), "Confirm 8 players", /^Players, /);
   expect(screen.getAllByRole("checkbox", { name: /^\w+$/ }).map((row) => row.props.accessibilityLabel)).toEqual(
     NAMES.slice(0, 8),
   );
 
-  await tap("Done", "Draw", "Back", "Back", "Back", "Attendance");
+  await tapControls("Done", "Draw", "Back", "Back", "Back", "Attendance");
   expect(screen.getByLabelText(/, 8 present$/)).toBeOnTheScreen();
 });
 
@@ -138,27 +146,27 @@ test("11. Backup restore: export, erase and import give back the same data", asy
     await insertLeague(sql, { eventLog: "(25-20,25-20,25-20)" });
   });
 
-  await tap("Settings", /^Export backup/);
+  await tapControls("Settings", /^Export backup/);
   await screen.findByText(/^Last export/);
   const expectedTables = await readTables(app.database);
   const [{ content }] = app.files.shareFile.mock.lastCall;
 
-  await tap("Erase all data", "Erase everything");
+  await tapControls("Erase all data", "Erase everything");
   await screen.findByText("All data erased");
   expect(await app.selectRows("SELECT * FROM players")).toEqual([]);
 
   app.files.pickFile.mockResolvedValue({ byteCount: content.length, readText: async () => content });
-  await tap(/^Import backup/, "Replace my data");
+  await tapControls(/^Import backup/, "Replace my data");
   await screen.findByText("Backup imported");
   expect(await readTables(app.database)).toEqual(expectedTables);
-  await tap("Groups");
+  await tapControls("Groups");
   expect(screen.getByLabelText(/^Tuesday, 14 players · Last draw/)).toBeOnTheScreen();
 });
 
 test("12. Theme: dark applies at once and persists after a restart", async () => {
   const app = await launchApp();
 
-  await tap("Settings", "Dark", "Groups");
+  await tapControls("Settings", "Dark", "Groups");
   expect(screen.getByText("Create your first group")).toHaveStyle({ color: darkColors.text });
 
   await app.restartApp();

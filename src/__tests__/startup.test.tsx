@@ -5,7 +5,7 @@ import { updateSettings } from "@/settings/repository";
 import { darkColors } from "@/theme/colors";
 
 import { buildPlayers, insertGroup } from "./support/builders";
-import { launchApp, tap } from "./support/renderApp";
+import { launchApp, tapControls } from "./support/renderApp";
 import { createFakeCrashReporter } from "../../dev/stand-ins/fakeCrashReporter";
 
 afterEach(() => jest.restoreAllMocks());
@@ -28,13 +28,13 @@ test("a database that fails to open shows an error, and Retry opens it with its 
   expect(screen.getByText("Couldn’t open your data")).toBeOnTheScreen();
 
   app.failStatements(null);
-  await tap("Retry");
+  await tapControls("Retry");
 
   expect(await screen.findByLabelText(/^Tuesday, 2 players/)).toBeOnTheScreen();
 });
 
 test("a database from a newer version asks for an update", async () => {
-  await launchApp((sql) => sql.run("UPDATE settings SET schemaVersion = 99"));
+  await launchApp((sql) => sql.runStatement("UPDATE settings SET schemaVersion = 99"));
 
   expect(screen.getByText("Update Evenside")).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ describe("a render error", () => {
   test("offers a way back", async () => {
     renderFailingScreen().renderContent.mockReturnValue(null);
 
-    await tap("Back to start");
+    await tapControls("Back to start");
 
     expect(screen.queryByText("Something went wrong")).toBeNull();
   });

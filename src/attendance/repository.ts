@@ -57,15 +57,15 @@ export async function changePresence(
   { addedIds = [], removedIds = [] }: PresenceChange,
 ): Promise<void> {
   const sessionId = (await findSessionId(sql, key)) ?? (await createSession(sql, key));
-  await sql.run(`DELETE FROM attendanceEntries WHERE sessionId = ? AND playerId ${IN_JSON_ARRAY}`, [
+  await sql.runStatement(`DELETE FROM attendanceEntries WHERE sessionId = ? AND playerId ${IN_JSON_ARRAY}`, [
     sessionId,
     JSON.stringify(removedIds),
   ]);
-  await sql.run("INSERT OR IGNORE INTO attendanceEntries (sessionId, playerId) SELECT ?, value FROM json_each(?)", [
-    sessionId,
-    JSON.stringify(addedIds),
-  ]);
-  await sql.run(
+  await sql.runStatement(
+    "INSERT OR IGNORE INTO attendanceEntries (sessionId, playerId) SELECT ?, value FROM json_each(?)",
+    [sessionId, JSON.stringify(addedIds)],
+  );
+  await sql.runStatement(
     "DELETE FROM attendanceSessions WHERE id = ? AND NOT EXISTS (SELECT 1 FROM attendanceEntries WHERE sessionId = id)",
     [sessionId],
   );
@@ -114,7 +114,7 @@ export function deleteSession(sql: Sql, sessionId: string): Promise<void> {
 
 /** `ownerId` cannot be a foreign key, so the deletion of an owner calls this in its transaction. */
 export function deleteOwnedSessions(sql: Sql, owner: SessionOwner): Promise<void> {
-  return sql.run(`DELETE FROM ${OWNED_SESSIONS}`, [owner.type, owner.id]);
+  return sql.runStatement(`DELETE FROM ${OWNED_SESSIONS}`, [owner.type, owner.id]);
 }
 
 export async function countOwnedSessions(sql: Sql, owner: SessionOwner): Promise<number> {

@@ -59,15 +59,15 @@ export async function serializeBackup(sql: Sql, exportedAt: string): Promise<str
 }
 
 async function deleteUserData(sql: Sql): Promise<void> {
-  for (const tableName of [...DATA_TABLE_NAMES].reverse()) await sql.run(`DELETE FROM ${tableName}`);
+  for (const tableName of [...DATA_TABLE_NAMES].reverse()) await sql.runStatement(`DELETE FROM ${tableName}`);
   await resetSettings(sql);
 }
 
 /** Keeps the current data as the only snapshot, then replaces it with `tables`. */
 async function replaceData(sql: Sql, tables: Tables): Promise<void> {
   const createdAt = getTimestamp();
-  await sql.run("DELETE FROM importSnapshots");
-  await sql.run(
+  await sql.runStatement("DELETE FROM importSnapshots");
+  await sql.runStatement(
     `INSERT INTO importSnapshots (createdAt, counts, backup) VALUES (?, ${COUNTS_EXPRESSION}, ${BACKUP_EXPRESSION})`,
     [createdAt, createdAt],
   );
@@ -93,6 +93,6 @@ export async function undoImport(sql: Sql): Promise<void> {
 
 export async function eraseAllData(sql: Sql): Promise<void> {
   await deleteUserData(sql);
-  await sql.run("DELETE FROM importSnapshots");
-  await sql.run("DELETE FROM crashReports");
+  await sql.runStatement("DELETE FROM importSnapshots");
+  await sql.runStatement("DELETE FROM crashReports");
 }

@@ -5,10 +5,11 @@ import type { CrashReport } from "./createReport";
 const MAX_QUEUE_LENGTH = 50;
 
 export async function enqueueReport(sql: Sql, report: CrashReport): Promise<void> {
-  await sql.run("INSERT INTO crashReports (payload) VALUES (?)", [JSON.stringify(report)]);
-  await sql.run("DELETE FROM crashReports WHERE id NOT IN (SELECT id FROM crashReports ORDER BY id DESC LIMIT ?)", [
-    MAX_QUEUE_LENGTH,
-  ]);
+  await sql.runStatement("INSERT INTO crashReports (payload) VALUES (?)", [JSON.stringify(report)]);
+  await sql.runStatement(
+    "DELETE FROM crashReports WHERE id NOT IN (SELECT id FROM crashReports ORDER BY id DESC LIMIT ?)",
+    [MAX_QUEUE_LENGTH],
+  );
 }
 
 export function getOldestReport(sql: Sql): Promise<{ id: number; payload: string } | null> {
@@ -16,5 +17,5 @@ export function getOldestReport(sql: Sql): Promise<{ id: number; payload: string
 }
 
 export function deleteReport(sql: Sql, reportId: number): Promise<void> {
-  return sql.run("DELETE FROM crashReports WHERE id = ?", [reportId]);
+  return sql.runStatement("DELETE FROM crashReports WHERE id = ?", [reportId]);
 }

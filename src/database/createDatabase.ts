@@ -18,7 +18,7 @@ function createSql(connection: SqliteConnection, createId: () => string): Sql {
       const [row] = await connection.getAllAsync<Row>(statement, parameters);
       return row ?? null;
     },
-    async run(statement, parameters = []) {
+    async runStatement(statement, parameters = []) {
       await connection.runAsync(statement, parameters);
     },
   };

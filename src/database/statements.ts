@@ -18,7 +18,8 @@ export async function insertRows<Name extends TableName>(
   const values = columnNames.map((_columnName, index) => `value ->> '$[${index}]'`);
   const toValues = (row: Record<string, unknown>): unknown[] => columnNames.map((columnName) => row[columnName]);
   const statement = `INSERT INTO ${tableName} (${columnNames.join()}) SELECT ${values.join()} FROM json_each(?)`;
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) await sql.run(statement, [JSON.stringify(batch.map(toValues))]);
+  for (const batch of chunk(rows, ROWS_PER_INSERT))
+    await sql.runStatement(statement, [JSON.stringify(batch.map(toValues))]);
 }
 
 export async function updateRow<Name extends TableName>(
@@ -29,14 +30,14 @@ export async function updateRow<Name extends TableName>(
 ): Promise<void> {
   const entries = Object.entries(values) as [string, SqlValue][];
   const assignments = entries.map(([columnName]) => `${columnName} = ?`);
-  await sql.run(`UPDATE ${tableName} SET ${assignments.join()} WHERE id = ?`, [
+  await sql.runStatement(`UPDATE ${tableName} SET ${assignments.join()} WHERE id = ?`, [
     ...entries.map(([, value]) => value),
     id,
   ]);
 }
 
 export async function deleteRow(sql: Sql, tableName: TableName, id: string): Promise<void> {
-  await sql.run(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
+  await sql.runStatement(`DELETE FROM ${tableName} WHERE id = ?`, [id]);
 }
 
 /** For a statement that always yields a row, such as an aggregate. */

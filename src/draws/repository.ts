@@ -55,7 +55,7 @@ export async function getDrawSettings(sql: Sql, groupId: string): Promise<DrawSe
 
 export async function saveDrawSettings(sql: Sql, groupId: string, settings: DrawSettings): Promise<void> {
   const { teamCount, perTeam, options, teamColors } = settings;
-  await sql.run("DELETE FROM drawSettings WHERE groupId = ?", [groupId]);
+  await sql.runStatement("DELETE FROM drawSettings WHERE groupId = ?", [groupId]);
   await insertRows(sql, "drawSettings", [
     { groupId, teamCount, perTeam, ...toOptionColumns(options), teamColors: teamColors.join() },
   ]);
@@ -78,8 +78,8 @@ export async function saveDraw(sql: Sql, draw: Draw, existingId: string | null):
 
   if (existingId) {
     await updateRow(sql, "draws", drawId, columns);
-    await sql.run("DELETE FROM drawTeams WHERE drawId = ?", [drawId]);
-    await sql.run("DELETE FROM drawReserves WHERE drawId = ?", [drawId]);
+    await sql.runStatement("DELETE FROM drawTeams WHERE drawId = ?", [drawId]);
+    await sql.runStatement("DELETE FROM drawReserves WHERE drawId = ?", [drawId]);
   } else {
     await insertRows(sql, "draws", [{ id: drawId, createdAt: getTimestamp(), ...columns }]);
   }

@@ -41,7 +41,7 @@ export async function getGroupCounts(sql: Sql, groupId: string): Promise<GroupCo
 
 export async function deleteGroup(sql: Sql, groupId: string): Promise<void> {
   // Draws and sessions go first; otherwise the cascade to players would rewrite each of their rows before deleting it.
-  await sql.run("DELETE FROM draws WHERE groupId = ?", [groupId]);
+  await sql.runStatement("DELETE FROM draws WHERE groupId = ?", [groupId]);
   await deleteOwnedSessions(sql, { type: "group", id: groupId });
   await deleteRow(sql, "groups", groupId);
 }

@@ -50,7 +50,7 @@ export async function createLeague(sql: Sql, input: LeagueInput, isGameNight = f
 /** Matches that have not started take the new format; the others keep theirs. */
 export async function updateLeague(sql: Sql, leagueId: string, input: LeagueInput): Promise<void> {
   await updateRow(sql, "leagues", leagueId, toColumns(input));
-  await sql.run("UPDATE matches SET bestOf = ?, setTarget = ? WHERE leagueId = ? AND status = 'scheduled'", [
+  await sql.runStatement("UPDATE matches SET bestOf = ?, setTarget = ? WHERE leagueId = ? AND status = 'scheduled'", [
     input.bestOf,
     input.setTarget,
     leagueId,

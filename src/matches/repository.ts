@@ -126,7 +126,7 @@ export async function updateMatch(
   const { columns, sets } = getStoredOutcome(getMatchState(row.eventLog, row), row);
   const finishedAt = columns.status === "finished" ? (row.finishedAt ?? getTimestamp()) : null;
   await updateRow(sql, "matches", matchId, { ...changes, ...columns, finishedAt });
-  await sql.run("DELETE FROM setScores WHERE matchId = ?", [matchId]);
+  await sql.runStatement("DELETE FROM setScores WHERE matchId = ?", [matchId]);
   await insertRows(
     sql,
     "setScores",

@@ -38,7 +38,7 @@ export async function createPlayers(sql: Sql, groupId: string, inputs: readonly 
 }
 
 async function replacePairRules(sql: Sql, playerId: string, rules: readonly PartnerRule[]): Promise<void> {
-  await sql.run("DELETE FROM pairRules WHERE ? IN (firstPlayerId, secondPlayerId)", [playerId]);
+  await sql.runStatement("DELETE FROM pairRules WHERE ? IN (firstPlayerId, secondPlayerId)", [playerId]);
   const rows = rules.map(({ partnerId, type }) =>
     playerId < partnerId
       ? { firstPlayerId: playerId, secondPlayerId: partnerId, type }

@@ -11,7 +11,7 @@ export type SqliteConnection = {
 export type Sql = {
   getAll<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
   getFirst<Row>(statement: string, parameters?: SqlValue[]): Promise<Row | null>;
-  run(statement: string, parameters?: SqlValue[]): Promise<void>;
+  runStatement(statement: string, parameters?: SqlValue[]): Promise<void>;
   createId(): string;
 };
 

@@ -16,5 +16,5 @@ export function updateSettings(sql: Sql, values: Partial<Settings>): Promise<voi
 }
 
 export function resetSettings(sql: Sql): Promise<void> {
-  return sql.run("REPLACE INTO settings (id, schemaVersion) VALUES (?, ?)", [SETTINGS_ROW_ID, SCHEMA_VERSION]);
+  return sql.runStatement("REPLACE INTO settings (id, schemaVersion) VALUES (?, ?)", [SETTINGS_ROW_ID, SCHEMA_VERSION]);
 }

@@ -3,7 +3,7 @@ import initSqlJs from "sql.js";
 import { createDatabase } from "@/database/createDatabase";
 import { getColumnNames, TABLE_NAMES } from "@/database/rowSchemas";
 
-import { withFaults } from "../../../dev/stand-ins/faults";
+import { interceptConnection } from "../../../dev/stand-ins/faults";
 import { createSqlJsConnection } from "../../../dev/stand-ins/sqlJsConnection";
 
 let idCount = 0;
@@ -15,7 +15,7 @@ export async function createTestDatabase(fileBytes?) {
   const faults = {};
   const reopenDatabase = () =>
     createDatabase({
-      openConnection: async () => withFaults(createSqlJsConnection(sqlite), faults),
+      openConnection: async () => interceptConnection(createSqlJsConnection(sqlite), faults),
       createId: () => `id-${String((idCount += 1)).padStart(6, "0")}`,
     });
 

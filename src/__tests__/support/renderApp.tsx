@@ -77,19 +77,19 @@ export async function findControl(label) {
 }
 
 /** Taps each control in turn, by its accessibility label. */
-export async function tap(...labels) {
+export async function tapControls(...labels) {
   for (const label of labels) {
     fireEvent.press(await findControl(label));
     await flushUpdates();
   }
 }
 
-export async function longPress(label) {
+export async function longPressControl(label) {
   fireEvent(await findControl(label), "longPress");
   await flushUpdates();
 }
 
-export async function type(label, text) {
+export async function typeText(label, text) {
   fireEvent.changeText(await findControl(label), text);
   await flushUpdates();
 }
@@ -145,5 +145,5 @@ export function setClock(localDateTime) {
 }
 
 export async function drawEveryone() {
-  await tap(/^Tuesday/, "Draw teams", "All", /^Confirm/, "Draw");
+  await tapControls(/^Tuesday/, "Draw teams", "All", /^Confirm/, "Draw");
 }

@@ -10,7 +10,7 @@ import { useChangePresence, usePresence, usePreviousPresence, useUndoPresenceCha
 import type { Presence, SessionKey } from "../types";
 import { PresentCounter } from "./PresentCounter";
 
-const NOBODY: Presence = { presentIds: [], removedCount: 0 };
+const EMPTY_PRESENCE: Presence = { presentIds: [], removedCount: 0 };
 
 type Props = {
   sessionKey: SessionKey;
@@ -21,7 +21,7 @@ type Props = {
 
 /** The counter and the shortcuts that change many ticks at once. */
 export function CheckInSummary({ sessionKey, rosterIds, describeTeams, onPasteList }: Props): ReactElement {
-  const presence = usePresence(sessionKey).data ?? NOBODY;
+  const presence = usePresence(sessionKey).data ?? EMPTY_PRESENCE;
   const previousIds = intersection(usePreviousPresence(sessionKey).data?.presentIds, rosterIds);
   const changePresence = useChangePresence(sessionKey);
   const undoChange = useUndoPresenceChange();

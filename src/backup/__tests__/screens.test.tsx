@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 
 import { buildPlayers, insertGroup } from "@/__tests__/support/builders";
 import { readTables } from "@/__tests__/support/database";
-import { getLabels, launchApp, setClock, tap } from "@/__tests__/support/renderApp";
+import { getLabels, launchApp, setClock, tapControls } from "@/__tests__/support/renderApp";
 import { darkColors } from "@/theme/colors";
 
 const VERSION_1_TEXT = readFileSync(`${__dirname}/fixtures/version1.json`, "utf8");
@@ -13,12 +13,12 @@ async function openSettings(pickedText = VERSION_1_TEXT) {
   app.files.pickFile.mockResolvedValue(
     pickedText && { byteCount: pickedText.length, readText: async () => pickedText },
   );
-  await tap("Settings");
+  await tapControls("Settings");
   return app;
 }
 
 async function importFile() {
-  await tap(/^Import backup/, "Replace my data");
+  await tapControls(/^Import backup/, "Replace my data");
   await screen.findByLabelText(/^Undo import/);
 }
 
@@ -26,7 +26,7 @@ test("the exported file is named after the local date", async () => {
   setClock("2027-01-12T23:30");
   const app = await openSettings();
 
-  await tap(/^Export backup/);
+  await tapControls(/^Export backup/);
   await screen.findByText("Last export 12 Jan");
 
   expect(app.files.shareFile.mock.lastCall[0].name).toBe("evenside-backup-2027-01-12.json");
@@ -36,7 +36,7 @@ test("a failed export is not recorded as one", async () => {
   const app = await openSettings();
   app.files.shareFile.mockRejectedValue(new Error("Disk full"));
 
-  await tap(/^Export backup/);
+  await tapControls(/^Export backup/);
   await screen.findByText("Couldn’t export the backup. Try again.");
 
   expect(screen.getByText("No export yet")).toBeOnTheScreen();
@@ -45,7 +45,7 @@ test("a failed export is not recorded as one", async () => {
 test("the preview shows the file's counts beside the phone's", async () => {
   await openSettings();
 
-  await tap(/^Import backup/);
+  await tapControls(/^Import backup/);
   await screen.findByText("Import this backup?");
 
   expect(getLabels(/^Players, /)).toEqual(["Players, This phone: 3", "Players, Backup: 8"]);
@@ -55,7 +55,7 @@ test("after an import, screens show the new data and theme", async () => {
   await openSettings();
 
   await importFile();
-  await tap("Groups");
+  await tapControls("Groups");
 
   expect(screen.getByText("Terça à noite")).toHaveStyle({ color: darkColors.text });
   expect(screen.queryByText("Tuesday")).toBeNull();
@@ -66,7 +66,7 @@ test("Undo import works after a restart", async () => {
   await importFile();
 
   await app.restartApp();
-  await tap("Settings", /^Undo import/, "Swap the data", "Groups");
+  await tapControls("Settings", /^Undo import/, "Swap the data", "Groups");
 
   expect(await screen.findByLabelText(/^Tuesday, 3 players/)).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test("a second import says that it replaces the snapshot", async () => {
   await openSettings();
   await importFile();
 
-  await tap(/^Import backup/);
+  await tapControls(/^Import backup/);
 
   expect(await screen.findByText(/for the last undo is replaced/)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test("a refused file names the cause and changes nothing", async () => {
   const app = await openSettings('{"format":"evenside-backup","schemaVersion":99}');
   const expectedTables = await readTables(app.database);
 
-  await tap(/^Import backup/);
+  await tapControls(/^Import backup/);
 
   expect(await screen.findByText("Backup made by a newer version")).toBeOnTheScreen();
   expect(await readTables(app.database)).toEqual(expectedTables);
@@ -94,7 +94,7 @@ test("a cancelled picker does nothing", async () => {
   await openSettings(null);
   const expectedLabels = getLabels(/./);
 
-  await tap(/^Import backup/);
+  await tapControls(/^Import backup/);
 
   expect(getLabels(/./)).toEqual(expectedLabels);
 });
@@ -102,7 +102,7 @@ test("a cancelled picker does nothing", async () => {
 test("erasing clears the cached files", async () => {
   const app = await openSettings();
 
-  await tap("Erase all data", "Erase everything");
+  await tapControls("Erase all data", "Erase everything");
   await screen.findByText("All data erased");
 
   expect(app.files.clearCache).toHaveBeenCalledTimes(1);
@@ -114,7 +114,7 @@ test("the reminder appears after 30 days and stays dismissed", async () => {
   jest.setSystemTime(new Date("2027-01-31T12:00"));
   await app.restartApp();
 
-  await tap("Dismiss reminder");
+  await tapControls("Dismiss reminder");
   await app.restartApp();
 
   expect(screen.queryByText("Export a backup")).toBeNull();

@@ -45,7 +45,7 @@ test("a bulk write that leaves a dangling reference rolls back", async () => {
   const { database } = await createTestDatabase();
   await database.write((sql) => insertGroup(sql, buildPlayers(1)));
 
-  await expect(database.write((sql) => sql.run("DELETE FROM groups"), "bulk")).rejects.toThrow(
+  await expect(database.write((sql) => sql.runStatement("DELETE FROM groups"), "bulk")).rejects.toThrow(
     "1 foreign key violations",
   );
 });
@@ -54,7 +54,7 @@ test("deletes cascade again after a bulk write", async () => {
   const { database, selectRows } = await createTestDatabase();
   await database.write((sql) => insertGroup(sql, buildPlayers(1)), "bulk");
 
-  await database.write((sql) => sql.run("DELETE FROM groups"));
+  await database.write((sql) => sql.runStatement("DELETE FROM groups"));
 
   expect(await selectRows("SELECT * FROM players")).toEqual([]);
 });

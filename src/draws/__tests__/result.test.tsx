@@ -7,8 +7,8 @@ import {
   flushUpdates,
   getTeamNames,
   launchApp,
-  longPress,
-  tap,
+  longPressControl,
+  tapControls,
 } from "@/__tests__/support/renderApp";
 
 const getMember = (teamName) => getTeamNames(teamName)[0];
@@ -21,8 +21,8 @@ async function openResult(players = buildPlayers(14)) {
 }
 
 async function swapPlayers(firstName, secondName) {
-  await longPress(matchPlayer(firstName));
-  await tap(matchPlayer(secondName));
+  await longPressControl(matchPlayer(firstName));
+  await tapControls(matchPlayer(secondName));
 }
 
 async function countRows(app, tableName) {
@@ -34,7 +34,7 @@ test("a returning organizer reaches the share sheet in 6 taps", async () => {
     insertSession(sql, await insertGroup(sql, buildPlayers(12)), "2020-01-07"),
   );
 
-  await tap(/^Tuesday/, "Draw teams", "Same as last time", /^Confirm/, "Draw", "Share image");
+  await tapControls(/^Tuesday/, "Draw teams", "Same as last time", /^Confirm/, "Draw", "Share image");
   await completeCapture();
 
   expect(app.files.shareFile).toHaveBeenCalledTimes(1);
@@ -64,18 +64,18 @@ describe("swapping", () => {
     await openResult();
     await swapPlayers(getMember("Red"), getMember("Blue"));
 
-    await tap(label);
+    await tapControls(label);
 
     expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
   });
 
   test("a swap after saving updates the record", async () => {
     await openResult();
-    await tap("Save");
+    await tapControls("Save");
     await swapPlayers(getMember("Red"), getMember("Blue"));
     const expectedNames = getTeamNames("Red");
 
-    await tap("Back", "Back", "Back", "History", /2 teams/, "Open");
+    await tapControls("Back", "Back", "Back", "History", /2 teams/, "Open");
 
     expect(getTeamNames("Red")).toEqual(expectedNames);
   });
@@ -87,7 +87,7 @@ describe("saving", () => {
 
     act(() => ["Save", "Save", "Share image"].forEach((label) => fireEvent.press(screen.getByLabelText(label))));
     await completeCapture();
-    await tap("Saved");
+    await tapControls("Saved");
 
     expect(await countRows(app, "draws")).toBe(1);
   });
@@ -98,7 +98,7 @@ describe("saving", () => {
   ])("after a redraw, %s leaves %i records", async (choice, expected) => {
     const app = await openResult();
 
-    await tap("Save", "Redraw", "Save", choice);
+    await tapControls("Save", "Redraw", "Save", choice);
 
     expect(screen.getByLabelText("Saved")).toBeOnTheScreen();
     expect(await countRows(app, "draws")).toBe(expected);
@@ -108,7 +108,7 @@ describe("saving", () => {
     const app = await openResult();
 
     app.failStatements(/INSERT INTO drawReserves/);
-    await tap("Save");
+    await tapControls("Save");
 
     expect(screen.getByText("Couldn’t save the teams. Try again.")).toBeOnTheScreen();
     expect([screen.queryByLabelText("Saved"), getTeamNames("Red").length]).toEqual([null, 6]);
@@ -118,7 +118,7 @@ describe("saving", () => {
     await openResult();
     const firstReserves = getTeamNames("reserve");
 
-    await tap("Save", "Redraw");
+    await tapControls("Save", "Redraw");
 
     expect(screen.getByText(`Sat out last time: ${firstReserves.join(", ")}`)).toBeOnTheScreen();
     expect(getTeamNames("reserve").filter((name) => firstReserves.includes(name))).toEqual([]);
@@ -127,7 +127,7 @@ describe("saving", () => {
   test("a draw can be deleted from the history", async () => {
     await launchApp(async (sql) => insertDraw(sql, await insertGroup(sql, buildPlayers(4))));
 
-    await tap(/^Tuesday/, "History", /2 teams/, "Delete", "Delete draw");
+    await tapControls(/^Tuesday/, "History", /2 teams/, "Delete", "Delete draw");
 
     expect(screen.getByText("No draws yet")).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe("sharing", () => {
       buildPlayers(14, (index) => ({ skill: (index % 5) + 1, isWoman: index < 5, note: "Bad knee" })),
     );
 
-    await tap("Share image");
+    await tapControls("Share image");
     await completeCapture();
 
     const words = app.files.shareFile.mock.lastCall[0].content.match(/[a-z]+|\d\.\d/gi);
@@ -153,9 +153,9 @@ describe("sharing", () => {
     const app = await openResult();
     app.files.saveToPhotos.mockResolvedValue("denied");
 
-    await tap("More actions", "Save to photos");
+    await tapControls("More actions", "Save to photos");
     await completeCapture();
-    await tap("OK", "Share image");
+    await tapControls("OK", "Share image");
     await completeCapture();
 
     expect(app.files.shareFile).toHaveBeenCalledTimes(1);
@@ -165,7 +165,7 @@ describe("sharing", () => {
     const app = await openResult();
     app.display.captureView.mockRejectedValue(new Error("Capture failed"));
 
-    await tap("Share image");
+    await tapControls("Share image");
     await completeCapture();
 
     expect(screen.getByText("Couldn’t share the image. Try again.")).toBeOnTheScreen();
@@ -174,7 +174,7 @@ describe("sharing", () => {
   test("Copy as text puts the lineup on the clipboard", async () => {
     const app = await openResult();
 
-    await tap("More actions", /^Copy as text/);
+    await tapControls("More actions", /^Copy as text/);
 
     expect(app.clipboard.writeText).toHaveBeenCalledWith(
       expect.stringContaining(`Red: ${getTeamNames("Red").join(", ")}`),
@@ -185,7 +185,7 @@ describe("sharing", () => {
 describe("arrivals and leavers", () => {
   async function drawWithoutFinn() {
     const app = await launchApp((sql) => insertGroup(sql, buildPlayers(6)));
-    await tap(/^Tuesday/, "Draw teams", "All", "Finn", /^Confirm/, "Draw");
+    await tapControls(/^Tuesday/, "Draw teams", "All", "Finn", /^Confirm/, "Draw");
     return app;
   }
 
@@ -195,7 +195,7 @@ describe("arrivals and leavers", () => {
       .map(getTeamNames)
       .map((names) => (names.length === 2 ? [...names, "Finn"].sort() : names));
 
-    await tap("More actions", /^Add player/, "Finn");
+    await tapControls("More actions", /^Add player/, "Finn");
 
     expect(["Red", "Blue"].map(getTeamNames)).toEqual(expectedTeams);
   });
@@ -203,16 +203,16 @@ describe("arrivals and leavers", () => {
   test("a late arrival is checked in", async () => {
     const app = await drawWithoutFinn();
 
-    await tap("More actions", /^Add player/, "Finn");
+    await tapControls("More actions", /^Add player/, "Finn");
 
     expect(await countRows(app, "attendanceEntries")).toBe(6);
   });
 
   test("a replaced leaver stays in the attendance and is not stored as a reserve", async () => {
     const app = await openResult(buildPlayers(13));
-    await tap("Save");
+    await tapControls("Save");
 
-    await tap(matchPlayer(getMember("Red")), /^Left early/, /Keeps the teams fairest$/);
+    await tapControls(matchPlayer(getMember("Red")), /^Left early/, /Keeps the teams fairest$/);
     await flushUpdates();
 
     expect(
@@ -224,7 +224,7 @@ describe("arrivals and leavers", () => {
 test("Play these teams opens a linked league of single sets", async () => {
   const app = await openResult();
 
-  await tap("More actions", /^Play these teams/);
+  await tapControls("More actions", /^Play these teams/);
 
   expect(screen.getByLabelText(/^Red vs Blue/)).toBeOnTheScreen();
   expect(await app.selectRows("SELECT groupId, bestOf FROM leagues")).toEqual([

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPlayers, insertGroup, NAMES } from "@/__tests__/support/builders";
-import { getTeamNames, launchApp, tap } from "@/__tests__/support/renderApp";
+import { getTeamNames, launchApp, tapControls } from "@/__tests__/support/renderApp";
 
 async function openSetup(...checkInTaps) {
   const app = await launchApp((sql) => insertGroup(sql, buildPlayers(14)));
-  await tap(/^Tuesday/, "Draw teams", ...checkInTaps);
+  await tapControls(/^Tuesday/, "Draw teams", ...checkInTaps);
   return app;
 }
 
@@ -32,10 +32,10 @@ test("a player marked as sitting out is a reserve, also after a redraw", async (
 test("remembers the group's last settings", async () => {
   const app = await openSetup("All", /^Confirm/, "More teams", "Color Pink", "Women", "Players per team, 6");
   fireEvent(screen.UNSAFE_getByType("RNCPicker"), "change", { nativeEvent: { newValue: 4, newIndex: 2 } });
-  await tap("Done", "Draw");
+  await tapControls("Done", "Draw");
 
   await app.restartApp();
-  await tap(/^Tuesday/, "Draw teams", /^Confirm/);
+  await tapControls(/^Tuesday/, "Draw teams", /^Confirm/);
 
   expect(screen.getByText("14 players: 3 teams of 4 and 2 reserves")).toBeOnTheScreen();
   expect(screen.getByLabelText("Pink")).toBeChecked();

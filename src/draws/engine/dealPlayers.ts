@@ -28,7 +28,7 @@ export function dealGreedily(
   random: Random,
 ): Partition {
   const partition = new Partition(players, teamCount);
-  const shuffledIndexes = random.shuffle([...players.keys()]);
+  const shuffledIndexes = random.shuffleItems([...players.keys()]);
   const playerIndexes = options.skill ? sortBy(shuffledIndexes, (index) => -players[index]!.skill) : shuffledIndexes;
   const skillTallies = options.skill ? [partition.skillTotals] : [];
 
@@ -55,7 +55,7 @@ function getCyclicOrder({ position, isWoman }: DrawPlayer): number {
 /** Deals round-robin in an order that always splits women, setters and liberos within 1. */
 export function dealCyclically(players: readonly DrawPlayer[], teamCount: number, random: Random): Partition {
   const partition = new Partition(players, teamCount);
-  const playerIndexes = sortBy(random.shuffle([...players.keys()]), (index) => getCyclicOrder(players[index]!));
+  const playerIndexes = sortBy(random.shuffleItems([...players.keys()]), (index) => getCyclicOrder(players[index]!));
   playerIndexes.forEach((playerIndex, dealIndex) => partition.addPlayer(playerIndex, dealIndex % teamCount));
   return partition;
 }

@@ -13,7 +13,7 @@ export const MIN_PLAYERS_PER_TEAM = 2;
 export function drawTeams(input: DrawInput): DrawOutput {
   const { teamCount, perTeam, options, seed, sittingOutIds = [] } = input;
   const random = createRandom(seed);
-  const shuffledPlayers = random.shuffle(sortBy(input.players, (player) => player.id));
+  const shuffledPlayers = random.shuffleItems(sortBy(input.players, (player) => player.id));
   const availablePlayers = shuffledPlayers.filter(({ id }) => !sittingOutIds.includes(id));
   if (availablePlayers.length < teamCount * MIN_PLAYERS_PER_TEAM) {
     throw new RangeError(
@@ -27,7 +27,7 @@ export function drawTeams(input: DrawInput): DrawOutput {
   const { partition } = searchPartition({ players, teamCount, options, ranking, random });
 
   // The deal goes by skill, so both the teams and their players are returned in shuffled order instead.
-  const teams = random.shuffle([...partition.teams.keys()]).map((teamIndex) => ({
+  const teams = random.shuffleItems([...partition.teams.keys()]).map((teamIndex) => ({
     players: assignCourtSlots(players.filter((_player, index) => partition.teamIndexes[index] === teamIndex)),
   }));
   const reserveIds = shuffledPlayers.filter((player) => !selectedPlayers.has(player)).map(({ id }) => id);

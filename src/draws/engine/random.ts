@@ -3,7 +3,7 @@ import { mersenne } from "pure-rand/generator/mersenne";
 export type Random = {
   /** Returns an integer from 0 to `count - 1`. */
   getIndex(count: number): number;
-  shuffle<Item>(items: readonly Item[]): Item[];
+  shuffleItems<Item>(items: readonly Item[]): Item[];
 };
 
 export function createRandom(seed: number): Random {
@@ -13,7 +13,7 @@ export function createRandom(seed: number): Random {
   // The modulo bias is below count / 2^32.
   const getIndex = (count: number): number => (generator.next() >>> 0) % count;
 
-  function shuffle<Item>(items: readonly Item[]): Item[] {
+  function shuffleItems<Item>(items: readonly Item[]): Item[] {
     const result = [...items];
     for (let index = result.length - 1; index > 0; index -= 1) {
       const otherIndex = getIndex(index + 1);
@@ -22,5 +22,5 @@ export function createRandom(seed: number): Random {
     return result;
   }
 
-  return { getIndex, shuffle };
+  return { getIndex, shuffleItems };
 }

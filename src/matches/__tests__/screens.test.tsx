@@ -7,9 +7,9 @@ import {
   flushUpdates,
   getLabels,
   launchApp,
-  tap,
+  tapControls,
   trackRenders,
-  type,
+  typeText,
 } from "@/__tests__/support/renderApp";
 
 const HOME_POINT = /^Point for Spikers/;
@@ -17,13 +17,13 @@ const AWAY_POINT = /^Point for Net Gain/;
 
 async function openLeague(eventLog) {
   const app = await launchApp((sql) => insertLeague(sql, { eventLog }));
-  await tap("Leagues", /^Winter league/);
+  await tapControls("Leagues", /^Winter league/);
   return app;
 }
 
 async function openScoring(eventLog = "") {
   const app = await openLeague(eventLog);
-  await tap(/^Spikers vs Net Gain/);
+  await tapControls(/^Spikers vs Net Gain/);
   return app;
 }
 
@@ -51,7 +51,7 @@ test("a tap shows before it is stored", async () => {
   const app = await openScoring();
   app.faults.interceptStatement = () => new Promise(() => {});
 
-  await tap(HOME_POINT, HOME_POINT);
+  await tapControls(HOME_POINT, HOME_POINT);
 
   expect(getShownScore()).toBe("2–0");
 });
@@ -60,7 +60,7 @@ test("a point re-renders only the side that changed", async () => {
   await openScoring("hh");
   const getRenderedLabels = trackRenders(/^Point for/);
 
-  await tap(HOME_POINT);
+  await tapControls(HOME_POINT);
 
   expect(getRenderedLabels()).toEqual(["Point for Spikers, now 3, Serving"]);
 });
@@ -70,17 +70,17 @@ test("a point causes one React commit", async () => {
   await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
   onCommit.mockClear();
 
-  await tap(HOME_POINT);
+  await tapControls(HOME_POINT);
 
   expect(onCommit).toHaveBeenCalledTimes(1);
 });
 
 test("killing the app at 24–23 loses nothing, Undo included", async () => {
   const app = await openScoring(buildRallies(23, 23));
-  await tap(HOME_POINT);
+  await tapControls(HOME_POINT);
 
   await app.restartApp();
-  await tap(/Live · set 1 · 24–23/, "Undo");
+  await tapControls(/Live · set 1 · 24–23/, "Undo");
 
   expect(getShownScore()).toBe("23–23");
 });
@@ -98,7 +98,7 @@ test("a failed write shows an error and the stored score", async () => {
 test("reopening a match shows the points scored since the list was loaded", async () => {
   await openScoring();
 
-  await tap(HOME_POINT, "Back", /Live · set 1$/);
+  await tapControls(HOME_POINT, "Back", /Live · set 1$/);
 
   expect(getShownScore()).toBe("1–0");
 });
@@ -114,7 +114,7 @@ test("a double tap on End set makes no extra set", async () => {
 test("a tied set is refused", async () => {
   await openScoring("ha");
 
-  await tap("End set", "OK");
+  await tapControls("End set", "OK");
 
   expect(getShownScore()).toBe("1–1");
 });
@@ -122,7 +122,7 @@ test("a tied set is refused", async () => {
 test("a short set can be confirmed", async () => {
   await openScoring("hh");
 
-  await tap("End set", "End set anyway");
+  await tapControls("End set", "End set anyway");
 
   expect(screen.getByText("Set 2")).toBeOnTheScreen();
 });
@@ -130,17 +130,17 @@ test("a short set can be confirmed", async () => {
 test("Finish match with level sets points to End set", async () => {
   await openScoring("hh");
 
-  await tap("Finish match");
+  await tapControls("Finish match");
 
   expect(screen.getByText(/Use End set/)).toBeOnTheScreen();
 });
 
 test("Undo steps back through the finish", async () => {
   await openScoring(`${buildSets([25, 20])}aa`);
-  await tap("Finish match", "Finish now");
+  await tapControls("Finish match", "Finish now");
   expect(screen.getByText("Spikers won")).toBeOnTheScreen();
 
-  await tap("Undo");
+  await tapControls("Undo");
 
   expect(getShownScore()).toBe("0–2");
 });
@@ -148,7 +148,7 @@ test("Undo steps back through the finish", async () => {
 test("Switch sides mirrors names and points together", async () => {
   await openScoring("hh");
 
-  await tap("Switch sides");
+  await tapControls("Switch sides");
 
   expect(getLabels(/^Point for/)).toEqual(["Point for Net Gain, now 0", "Point for Spikers, now 2, Serving"]);
 });
@@ -156,7 +156,7 @@ test("Switch sides mirrors names and points together", async () => {
 test("a point is announced", async () => {
   await openScoring();
 
-  await tap(AWAY_POINT);
+  await tapControls(AWAY_POINT);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Points: Spikers 0, Net Gain 1");
 });
@@ -164,7 +164,7 @@ test("a point is announced", async () => {
 test("the screen stays awake only while scoring", async () => {
   const { display } = await openScoring();
 
-  await tap("Back");
+  await tapControls("Back");
 
   expect(display.setScoreboardMode.mock.calls).toEqual([[true], [false]]);
 });
@@ -172,7 +172,7 @@ test("the screen stays awake only while scoring", async () => {
 test("a forfeit from 2–2 scores 3 points to 0", async () => {
   await openScoring(buildSets([25, 0], [0, 25], [25, 0], [0, 25]));
 
-  await tap("More actions", "Forfeit", "Spikers forfeits", "Done", "Standings");
+  await tapControls("More actions", "Forfeit", "Spikers forfeits", "Done", "Standings");
 
   expect(getLabels(/^\d\. /)).toEqual([
     expect.stringMatching(/^1\. Net Gain, 3 points/),
@@ -182,10 +182,10 @@ test("a forfeit from 2–2 scores 3 points to 0", async () => {
 
 test("correcting a finished match updates the table", async () => {
   await openLeague("(25-20,25-20,25-20)");
-  await tap("Standings", "History", /^Spikers 3–0/, "Correct");
+  await tapControls("Standings", "History", /^Spikers 3–0/, "Correct");
 
-  for (const setNumber of [1, 2, 3]) await type(`Set ${setNumber}, Net Gain`, "27");
-  await tap("Save result", "Standings");
+  for (const setNumber of [1, 2, 3]) await typeText(`Set ${setNumber}, Net Gain`, "27");
+  await tapControls("Save result", "Standings");
 
   expect(screen.getByLabelText(/^1\. Net Gain, 3 points/)).toBeOnTheScreen();
 });
@@ -193,7 +193,7 @@ test("correcting a finished match updates the table", async () => {
 test("a result is shared as an image", async () => {
   const app = await openLeague("(25-20,25-20,25-20)");
 
-  await tap("History", /^Spikers 3–0/, "Share");
+  await tapControls("History", /^Spikers 3–0/, "Share");
   await completeCapture();
 
   expect(app.files.shareFile.mock.lastCall[0].content).toContain("3–0");
@@ -202,7 +202,7 @@ test("a result is shared as an image", async () => {
 test("a match can be deleted while scoring", async () => {
   await openScoring("h");
 
-  await tap("More actions", "Delete match", "Delete match");
+  await tapControls("More actions", "Delete match", "Delete match");
 
   expect(screen.getByText("No matches yet")).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPlayers, insertGroup } from "@/__tests__/support/builders";
-import { getLabels, launchApp, tap, type } from "@/__tests__/support/renderApp";
+import { getLabels, launchApp, tapControls, typeText } from "@/__tests__/support/renderApp";
 
 async function openPlayers(players = buildPlayers(3)) {
   const app = await launchApp((sql) => insertGroup(sql, players));
-  await tap(/^Tuesday/);
+  await tapControls(/^Tuesday/);
   return app;
 }
 
@@ -13,7 +13,7 @@ describe("the player form", () => {
   test("a new player starts at skill 3", async () => {
     await openPlayers();
 
-    await tap("Add player");
+    await tapControls("Add player");
 
     expect(screen.getByLabelText("Skill 3")).toBeChecked();
   });
@@ -21,7 +21,7 @@ describe("the player form", () => {
   test("an edit shows in the list", async () => {
     await openPlayers();
 
-    await tap(/^Ana/, "Skill 5", "Libero", "Woman", "Save");
+    await tapControls(/^Ana/, "Skill 5", "Libero", "Woman", "Save");
 
     expect(screen.getByLabelText("Ana, skill 5, Libero, woman")).toBeOnTheScreen();
   });
@@ -32,9 +32,9 @@ describe("the player form", () => {
   ])("the name %j is refused", async (name, message) => {
     await openPlayers();
 
-    await tap("Add player");
-    await type("Name", name);
-    await tap("Save");
+    await tapControls("Add player");
+    await typeText("Name", name);
+    await tapControls("Save");
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -42,21 +42,21 @@ describe("the player form", () => {
   test("a duplicate name warns and can be saved", async () => {
     await openPlayers();
 
-    await tap("Add player");
-    await type("Name", "ANA");
+    await tapControls("Add player");
+    await typeText("Name", "ANA");
     expect(screen.getByText(/^Ana is already in this group/)).toBeOnTheScreen();
-    await tap("Save");
+    await tapControls("Save");
 
     expect(getLabels(/^ana,/i)).toHaveLength(2);
   });
 
   test("a failed save shows an error and keeps what was typed", async () => {
     const app = await openPlayers();
-    await tap("Add player");
-    await type("Name", "Zoe");
+    await tapControls("Add player");
+    await typeText("Name", "Zoe");
 
     app.failStatements(/INSERT INTO players/);
-    await tap("Save");
+    await tapControls("Save");
 
     expect(screen.getByText("Couldn’t save the player. Try again.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Zoe");
@@ -64,10 +64,10 @@ describe("the player form", () => {
 
   test("leaving with typed text asks first", async () => {
     await openPlayers();
-    await tap("Add player");
-    await type("Name", "Zoe");
+    await tapControls("Add player");
+    await typeText("Name", "Zoe");
 
-    await tap("Back", "Keep editing");
+    await tapControls("Back", "Keep editing");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Zoe");
   });
@@ -75,16 +75,16 @@ describe("the player form", () => {
   test("a pair rule shows on both players", async () => {
     await openPlayers();
 
-    await tap(/^Carla/, "Apart from…", "Ana", "Save", /^Ana/);
+    await tapControls(/^Carla/, "Apart from…", "Ana", "Save", /^Ana/);
 
     expect(screen.getByText("Apart from Carla")).toBeOnTheScreen();
   });
 
   test("deleting a player deletes their pair rules", async () => {
     const app = await openPlayers();
-    await tap(/^Carla/, "Together with…", "Ana", "Save");
+    await tapControls(/^Carla/, "Together with…", "Ana", "Save");
 
-    await tap(/^Ana/, "Delete player", "Delete player");
+    await tapControls(/^Ana/, "Delete player", "Delete player");
 
     expect([getLabels(/, skill/).length, await app.selectRows("SELECT * FROM pairRules")]).toEqual([2, []]);
   });
@@ -94,7 +94,7 @@ test("a screen reader can delete a row without swiping", async () => {
   await openPlayers();
 
   fireEvent(screen.getByLabelText(/^Ben/), "accessibilityAction", { nativeEvent: { actionName: "delete" } });
-  await tap("Delete player");
+  await tapControls("Delete player");
 
   expect(getLabels(/, skill/)).toEqual(["Ana, skill 3", "Carla, skill 3"]);
 });
@@ -102,7 +102,7 @@ test("a screen reader can delete a row without swiping", async () => {
 test("search ignores case and accents", async () => {
   await openPlayers(buildPlayers(3, (index) => (index === 0 ? { name: "Inês" } : {})));
 
-  await type("Search", "INES");
+  await typeText("Search", "INES");
 
   expect(getLabels(/, skill/)).toEqual(["Inês, skill 3"]);
 });
@@ -111,14 +111,14 @@ describe("pasting a list", () => {
   async function pasteList(text, players = []) {
     const app = await openPlayers(players);
     app.clipboard.readText.mockResolvedValue(text);
-    await tap("Paste list", "Paste from clipboard");
+    await tapControls("Paste list", "Paste from clipboard");
     return app;
   }
 
   test("new players are rated on the same screen", async () => {
     await pasteList("1. Zoe ✅\n2. Rafa\n3. ~Tom~");
 
-    await tap("Zoe: skill 5", "Zoe: Setter", "Zoe: woman", "Add 2 players");
+    await tapControls("Zoe: skill 5", "Zoe: Setter", "Zoe: woman", "Add 2 players");
 
     expect(getLabels(/, skill/)).toEqual(["Rafa, skill 3", "Zoe, skill 5, Setter, woman"]);
   });
@@ -126,7 +126,7 @@ describe("pasting a list", () => {
   test("nothing is written before confirming", async () => {
     const app = await pasteList("Zoe\nRafa");
 
-    await tap("Zoe: skill 5", "Back", "Discard");
+    await tapControls("Zoe: skill 5", "Back", "Discard");
 
     expect(await app.selectRows("SELECT * FROM players")).toEqual([]);
   });
@@ -134,9 +134,9 @@ describe("pasting a list", () => {
   test("a row can be renamed", async () => {
     await pasteList("Zeo");
 
-    await tap("Correct Zeo");
-    await type("Name", "Zoe");
-    await tap("Use as a new player", "Add 1 player");
+    await tapControls("Correct Zeo");
+    await typeText("Name", "Zoe");
+    await tapControls("Use as a new player", "Add 1 player");
 
     expect(getLabels(/, skill/)).toEqual(["Zoe, skill 3"]);
   });
@@ -144,7 +144,7 @@ describe("pasting a list", () => {
   test("a nickname can be matched with an existing player", async () => {
     await pasteList("Benny", buildPlayers(2));
 
-    await tap("Correct Benny", "Choose from the group", "Ben");
+    await tapControls("Correct Benny", "Choose from the group", "Ben");
 
     expect(screen.getByText("0 new · 1 already in the group")).toBeOnTheScreen();
   });
