@@ -4,8 +4,8 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { FailureScreen, OverlayProvider, ToastProvider, useToast } from "@/components/ui";
-import { ErrorBoundary } from "@/crash-reports";
+import { FailureScreen, OverlayProvider, ToastProvider } from "@/components/ui";
+import { ErrorBoundary, useReportFailure } from "@/crash-reports";
 import { createQueryClient, NewerSchemaError } from "@/database";
 import { RootNavigator } from "@/navigation";
 import { ServicesContext, useServices, type Services } from "@/services";
@@ -62,14 +62,8 @@ function ThemedApp(): ReactElement | null {
 }
 
 function ConnectedApp(): ReactElement {
-  const { crashReporter } = useServices();
-  const showToast = useToast();
-  const [queryClient] = useState(() =>
-    createQueryClient((errorMessage, error) => {
-      showToast(errorMessage, { isError: true });
-      void crashReporter.report(error);
-    }),
-  );
+  const reportFailure = useReportFailure();
+  const [queryClient] = useState(() => createQueryClient(reportFailure));
   return (
     <QueryClientProvider client={queryClient}>
       <ThemedApp />

@@ -1,6 +1,6 @@
 import compact from "lodash/compact";
 
-import { deleteRow, IN_JSON_ARRAY, insertRows, type Page } from "@/database/statements";
+import { deleteRow, getRequiredRow, IN_JSON_ARRAY, insertRows, type Page } from "@/database/statements";
 import { sortByName } from "@/lib/text";
 import { createPlayers } from "@/players/repository";
 import type { SignUpSelection } from "@/players/signUpRows";
@@ -118,9 +118,10 @@ export function deleteOwnedSessions(sql: Sql, owner: SessionOwner): Promise<void
 }
 
 export async function countOwnedSessions(sql: Sql, owner: SessionOwner): Promise<number> {
-  const row = await sql.getFirst<{ sessionCount: number }>(`SELECT count(*) AS sessionCount FROM ${OWNED_SESSIONS}`, [
-    owner.type,
-    owner.id,
-  ]);
-  return row?.sessionCount ?? 0;
+  const row = await getRequiredRow<{ sessionCount: number }>(
+    sql,
+    `SELECT count(*) AS sessionCount FROM ${OWNED_SESSIONS}`,
+    [owner.type, owner.id],
+  );
+  return row.sessionCount;
 }

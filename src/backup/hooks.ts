@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { useDialogs, useToast } from "@/components/ui";
+import { useDialogs } from "@/components/ui";
+import { useReportFailure } from "@/crash-reports";
 import { useDatabaseQuery, useDatabaseWrite, type Write } from "@/database";
 import { getTimestamp, toCalendarDate } from "@/lib/dates";
 import { useServices } from "@/services";
@@ -39,15 +40,13 @@ export function useEraseAllData(): Write<[]> {
 
 /** Returns a function that explains a refusal, or reports any other error and shows `fallbackMessage`. */
 export function useShowBackupError(): (error: unknown, fallbackMessage: string) => Promise<void> {
-  const { crashReporter } = useServices();
   const { showMessage } = useDialogs();
-  const showToast = useToast();
+  const reportFailure = useReportFailure();
   return async (error, fallbackMessage) => {
     if (error instanceof BackupError) {
       return showMessage({ title: error.title, message: `${error.userMessage} Nothing was changed.` });
     }
-    void crashReporter.report(error);
-    showToast(fallbackMessage, { isError: true });
+    reportFailure(fallbackMessage, error);
   };
 }
 

@@ -1,10 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 
-import { getPresence } from "@/attendance/repository";
 import { useDatabaseQuery, useDatabaseWrite, usePagedQuery, type Write } from "@/database";
 import type { CalendarDate } from "@/lib/dates";
-import { getRoster } from "@/players/repository";
-import type { Roster } from "@/players/types";
 
 import { DEFAULT_DRAW_SETTINGS, describeTeams } from "./drawSettings";
 import {
@@ -12,24 +9,16 @@ import {
   getDraw,
   getDrawSettings,
   listDraws,
-  listRecentDraws,
+  getDrawContext,
   saveDraw,
   saveDrawSettings,
 } from "./repository";
-import type { Draw, DrawSettings, DrawSummary, StoredRecentDraw } from "./types";
-
-/** Everything that setting up and making a draw reads. */
-export type DrawContext = Roster & { settings: DrawSettings; presentIds: string[]; recentDraws: StoredRecentDraw[] };
+import type { Draw, DrawContext, DrawSettings, DrawSummary } from "./types";
 
 export function useDrawContext(groupId: string, date: CalendarDate): UseQueryResult<DrawContext> {
   return useDatabaseQuery(
     ["drawContext", groupId, date],
-    async (sql) => ({
-      ...(await getRoster(sql, groupId)),
-      settings: await getDrawSettings(sql, groupId),
-      presentIds: (await getPresence(sql, { owner: { type: "group", id: groupId }, date })).presentIds,
-      recentDraws: await listRecentDraws(sql, groupId, date),
-    }),
+    (sql) => getDrawContext(sql, groupId, date),
     // A check-in tick does not refresh other queries, so this one is not kept once its screens close.
     { gcTime: 0 },
   );

@@ -1,9 +1,10 @@
 import round from "lodash/round";
 
-import { findSessionId } from "@/attendance/repository";
+import { findSessionId, getPresence } from "@/attendance/repository";
 import { toFlag, type Row } from "@/database/rowSchemas";
 import { deleteRow, insertRows, updateRow, type Page } from "@/database/statements";
 import { getTimestamp, type CalendarDate } from "@/lib/dates";
+import { getRoster } from "@/players/repository";
 import { REMOVED_PLAYER_NAME } from "@/players/types";
 import type { Sql } from "@/services";
 
@@ -13,6 +14,7 @@ import { getAverageSkill } from "./fairness";
 import {
   RECENT_DRAW_COUNT,
   type Draw,
+  type DrawContext,
   type DrawSettings,
   type DrawSummary,
   type Participant,
@@ -170,6 +172,15 @@ export async function listRecentDraws(sql: Sql, groupId: string, date: CalendarD
     lineup: JSON.parse(lineup) as string[][],
     reserveIds: JSON.parse(reserveIds) as string[],
   }));
+}
+
+export async function getDrawContext(sql: Sql, groupId: string, date: CalendarDate): Promise<DrawContext> {
+  return {
+    ...(await getRoster(sql, groupId)),
+    settings: await getDrawSettings(sql, groupId),
+    presentIds: (await getPresence(sql, { owner: { type: "group", id: groupId }, date })).presentIds,
+    recentDraws: await listRecentDraws(sql, groupId, date),
+  };
 }
 
 export function deleteDraw(sql: Sql, drawId: string): Promise<void> {

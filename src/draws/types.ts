@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@/lib/dates";
+import type { Roster } from "@/players/types";
 
 import type { DrawOptions, DrawPlayer, RecentDraw } from "./engine";
 
@@ -48,5 +49,8 @@ export type DrawRequest = {
 export type DrawSummary = { id: string; date: CalendarDate; createdAt: string; teamCount: number; playerCount: number };
 
 export type StoredRecentDraw = RecentDraw & { id: string };
+
+/** Everything that setting up and making a draw reads. */
+export type DrawContext = Roster & { settings: DrawSettings; presentIds: string[]; recentDraws: StoredRecentDraw[] };
 
 export const RECENT_DRAW_COUNT = 12;

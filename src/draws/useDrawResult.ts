@@ -5,8 +5,8 @@ import { useActionSheet, useConfirmDiscard, useDiscardGuard, useToast } from "@/
 import { createDraw, createRedrawRequest, createSeed, getLineup, isSameLineup } from "./createDraw";
 import { countMissingPlayers } from "./drawSettings";
 import type { Criteria } from "./engine";
-import { useSaveDraw, type DrawContext } from "./hooks";
-import { RECENT_DRAW_COUNT, type Draw, type DrawRequest, type SavedDraw } from "./types";
+import { useSaveDraw } from "./hooks";
+import { RECENT_DRAW_COUNT, type Draw, type DrawContext, type DrawRequest, type SavedDraw } from "./types";
 
 const UNSAVED_MESSAGE = "Your changes to these teams haven’t been saved.";
 

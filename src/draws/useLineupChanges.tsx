@@ -6,8 +6,7 @@ import { NewPlayerSheet, PlayerPickerSheet, type Player, type PlayerInput } from
 import { getParticipants, toParticipant } from "./createDraw";
 import { addLateArrival, findTeamIndex, removeLeaver, suggestReplacement } from "./editDraw";
 import type { Criteria } from "./engine";
-import type { DrawContext } from "./hooks";
-import type { Draw, Participant } from "./types";
+import type { Draw, DrawContext, Participant } from "./types";
 
 type Inputs = { draw: Draw; criteria: Criteria; context: DrawContext; applyEdit(draw: Draw): void };
 

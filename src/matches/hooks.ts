@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useToast } from "@/components/ui";
+import { useReportFailure } from "@/crash-reports";
 import {
   useDatabaseQuery,
   useDatabaseRead,
@@ -62,8 +62,8 @@ export function useDeleteMatch(): Write<[matchId: string]> {
 
 /** One store per open scoring screen. Other screens refresh when it closes. */
 export function useScoringStore(match: Match): ScoringStore {
-  const { database, crashReporter } = useServices();
-  const showToast = useToast();
+  const { database } = useServices();
+  const reportFailure = useReportFailure();
   useRefreshOnUnmount();
 
   function storeEventLog(eventLog: string): Promise<boolean> {
@@ -72,8 +72,7 @@ export function useScoringStore(match: Match): ScoringStore {
       .then(
         () => true,
         (error: unknown) => {
-          void crashReporter.report(error);
-          showToast("Couldn’t save the last tap. Check the score.", { isError: true });
+          reportFailure("Couldn’t save the last tap. Check the score.", error);
           return false;
         },
       );

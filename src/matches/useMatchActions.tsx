@@ -4,6 +4,7 @@ import { MatchFormSheet } from "./components/MatchFormSheet";
 import { ResultSheet } from "./components/ResultSheet";
 import { createResultEvent, type MatchEvent } from "./eventLog";
 import { useDeleteMatch, useReadTeams, useUpdateMatch } from "./hooks";
+import { getMatchTitle } from "./matchLabels";
 import type { Match } from "./types";
 
 type MatchActions = {
@@ -12,10 +13,6 @@ type MatchActions = {
   /** Resolves with whether the match was deleted. */
   deleteMatch(): Promise<boolean>;
 };
-
-export function getMatchTitle({ teams }: Match): string {
-  return `${teams.home.name} vs ${teams.away.name}`;
-}
 
 /** The scoring screen passes `recordEvent`, since its store is ahead of `match.eventLog`. */
 export function useMatchActions(match: Match, recordEvent?: (event: MatchEvent) => Promise<boolean>): MatchActions {

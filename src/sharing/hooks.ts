@@ -1,4 +1,5 @@
 import { useDialogs, useToast } from "@/components/ui";
+import { useReportFailure } from "@/crash-reports";
 import { useServices, type OutgoingFile } from "@/services";
 
 import { useCaptureImage } from "./components/CaptureProvider";
@@ -11,8 +12,9 @@ type ImageSharing = {
 };
 
 export function useImageSharing(): ImageSharing {
-  const { files, crashReporter } = useServices();
+  const { files } = useServices();
   const captureImage = useCaptureImage();
+  const reportFailure = useReportFailure();
   const showToast = useToast();
   const { showMessage } = useDialogs();
 
@@ -23,10 +25,7 @@ export function useImageSharing(): ImageSharing {
   ): Promise<void> {
     return captureImage(image)
       .then((content) => deliverFile({ name: `${image.fileName}.png`, mimeType: "image/png", content }))
-      .catch((error: unknown) => {
-        void crashReporter.report(error);
-        showToast(errorMessage, { isError: true });
-      });
+      .catch((error: unknown) => reportFailure(errorMessage, error));
   }
 
   async function saveToPhotos(file: OutgoingFile): Promise<void> {

@@ -28,9 +28,6 @@ function createPaperOverrides(isDark: boolean, colors: Colors): PaperOverrides {
       outlineVariant: colors.outline,
       error: colors.error,
       backdrop: colors.scrim,
-      inverseSurface: colors.headerChip,
-      inverseOnSurface: colors.onHeader,
-      inversePrimary: colors.brandAccent,
       elevation: {
         level0: "transparent",
         level1: surface,

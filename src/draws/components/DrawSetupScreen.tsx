@@ -26,9 +26,9 @@ import { formatCount } from "@/lib/text";
 
 import { createSeed } from "../createDraw";
 import { countMissingPlayers, describeTeams } from "../drawSettings";
-import { useDrawContext, useSaveDrawSettings, type DrawContext } from "../hooks";
+import { useDrawContext, useSaveDrawSettings } from "../hooks";
 import { createSetupStore, type PlayerStatus } from "../setupStore";
-import type { DrawRequest } from "../types";
+import type { DrawContext, DrawRequest } from "../types";
 import { SetupPlayersSheet } from "./SetupPlayersSheet";
 import { TeamColorsField } from "./TeamColorsField";
 

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { Button, ExpandableRow, IconButton, layoutStyles, Row, useActionSheet } from "@/components/ui";
 import { useImageSharing } from "@/sharing";
 
-import { countWonSets, formatScore } from "../setRules";
+import { describeMatchStatus, getMatchTitle, getScoredTitle } from "../matchLabels";
 import type { Match } from "../types";
-import { getMatchTitle, useMatchActions } from "../useMatchActions";
-import { describeMatchStatus, ScoreLines } from "./ScoreLines";
+import { useMatchActions } from "../useMatchActions";
+import { ScoreLines } from "./ScoreLines";
 import { createResultImage } from "./createResultImage";
 
 type Props = { match: Match; onOpenMatch(matchId: string): void };
@@ -59,13 +59,8 @@ function MatchDetails({ match, onOpenMatch }: Props): ReactElement {
 }
 
 export function FinishedMatchRow(props: Props): ReactElement {
-  const { teams, closedSets } = props.match;
   return (
-    <ExpandableRow
-      icon="trophy"
-      title={`${teams.home.name} ${formatScore(countWonSets(closedSets))} ${teams.away.name}`}
-      caption={describeMatchStatus(props.match)}
-    >
+    <ExpandableRow icon="trophy" title={getScoredTitle(props.match)} caption={describeMatchStatus(props.match)}>
       <MatchDetails {...props} />
     </ExpandableRow>
   );

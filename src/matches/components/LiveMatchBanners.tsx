@@ -4,8 +4,8 @@ import { Card, ListRow, LiveDot, Text } from "@/components/ui";
 import { useTheme } from "@/theme";
 
 import { useLiveMatches } from "../hooks";
-import { countWonSets, formatScore } from "../setRules";
-import { describeMatchStatus } from "./ScoreLines";
+import { describeMatchStatus, getScoredTitle } from "../matchLabels";
+import { formatScore } from "../setRules";
 
 export function LiveMatchBanners({ onOpenMatch }: { onOpenMatch(matchId: string): void }): ReactElement {
   const { colors } = useTheme();
@@ -15,7 +15,7 @@ export function LiveMatchBanners({ onOpenMatch }: { onOpenMatch(matchId: string)
       {matches.map((match) => (
         <Card key={match.id} style={{ backgroundColor: colors.accentContainer, borderColor: colors.accentContainer }}>
           <ListRow
-            title={`${match.teams.home.name} ${formatScore(countWonSets(match.closedSets))} ${match.teams.away.name}`}
+            title={getScoredTitle(match)}
             caption={`${describeMatchStatus(match)} · ${formatScore(match.openSet!)}`}
             hint="Resumes scoring"
             leading={<LiveDot />}

@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { Card, IconButton, layoutStyles, Row, Tag, Touchable, useActionSheet } from "@/components/ui";
 import { spacing } from "@/theme";
 
+import { describeMatchStatus, getMatchTitle } from "../matchLabels";
 import type { Match } from "../types";
-import { getMatchTitle, useMatchActions } from "../useMatchActions";
-import { describeMatchStatus, ScoreLines } from "./ScoreLines";
+import { useMatchActions } from "../useMatchActions";
+import { ScoreLines } from "./ScoreLines";
 
 export function OpenMatchRow({
   match,

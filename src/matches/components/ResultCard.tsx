@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 
 import { Card, Text } from "@/components/ui";
 
+import { describeMatchStatus } from "../matchLabels";
 import type { Match } from "../types";
-import { describeMatchStatus, ScoreLines } from "./ScoreLines";
+import { ScoreLines } from "./ScoreLines";
 
 export function ResultCard({ match }: { match: Match }): ReactElement {
   return (

@@ -2,16 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layoutStyles, MaxFontScaleContext, Row, TeamDot, Text } from "@/components/ui";
-import { formatWeekdayDate } from "@/lib/dates";
 
 import { countWonSets, getLeader, SIDES } from "../setRules";
 import type { Match } from "../types";
-
-export function describeMatchStatus({ status, closedSets, forfeitingSide, teams, date }: Match): string {
-  if (status === "scheduled") return formatWeekdayDate(date);
-  if (status === "live") return `Live · set ${closedSets.length + 1}`;
-  return `${formatWeekdayDate(date)} · ${forfeitingSide ? `${teams[forfeitingSide].name} forfeited` : "Final"}`;
-}
 
 /** One line per team: name, points per set, and sets won. */
 export function ScoreLines({ match }: { match: Match }): ReactElement {

@@ -18,10 +18,11 @@ import { useImageSharing } from "@/sharing";
 
 import { undoLastEvent } from "../eventLog";
 import { useMatch, useScoringStore } from "../hooks";
+import { getMatchTitle } from "../matchLabels";
 import { getMatchStatus } from "../replayMatch";
 import { describeFormat } from "../setRules";
 import type { Match } from "../types";
-import { getMatchTitle, useMatchActions } from "../useMatchActions";
+import { useMatchActions } from "../useMatchActions";
 import { useScoringActions } from "../useScoringActions";
 import { ResultCard } from "./ResultCard";
 import { LandscapeScoreboard, PortraitScoreboard, type ScoreboardProps } from "./Scoreboards";
